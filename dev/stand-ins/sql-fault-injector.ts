@@ -1,0 +1,28 @@
+import type { SqlConnection, SqlValue } from "@/shared/database/database.types";
+
+/** Makes the statements that `shouldFail` selects fail, as on a full or unreadable disk. */
+export class SqlFaultInjector {
+  shouldFail: (sql: string) => boolean = () => false;
+
+  failCommits(): void {
+    this.shouldFail = (sql) => sql === "COMMIT";
+  }
+
+  clearFault(): void {
+    this.shouldFail = () => false;
+  }
+
+  wrapConnection(connection: SqlConnection): SqlConnection {
+    return {
+      execAsync: (sql) => this.runStatement(sql, () => connection.execAsync(sql)),
+      runAsync: (sql, parameters) => this.runStatement(sql, () => connection.runAsync(sql, parameters)),
+      getAllAsync: <Row>(sql: string, parameters: SqlValue[]) =>
+        this.runStatement(sql, () => connection.getAllAsync<Row>(sql, parameters)),
+    };
+  }
+
+  private async runStatement<Result>(sql: string, executeStatement: () => Promise<Result>): Promise<Result> {
+    if (this.shouldFail(sql)) throw new Error("database or disk is full");
+    return executeStatement();
+  }
+}

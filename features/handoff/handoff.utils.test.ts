@@ -1,0 +1,39 @@
+import { getHandoffUrlError } from "./handoff.utils";
+
+it.each(["Loop://", "freeaps-x://", "my.app+1://pump?change=1", "https://example.com/loop"])(
+  "accepts %s",
+  (url) => {
+    expect(getHandoffUrlError(url)).toBeNull();
+  },
+);
+
+it.each([
+  "HTTP",
+  "file",
+  "content",
+  "intent",
+  "JavaScript",
+  "data",
+  "blob",
+  "about",
+  "ftp",
+  "mailto",
+  "tel",
+  "sms",
+  "Fallow",
+])("refuses the scheme %s", (scheme) => {
+  expect(getHandoffUrlError(`${scheme}://example`)).toBe(
+    `Links that start with “${scheme.toLowerCase()}:” can't be used`,
+  );
+});
+
+it.each(["", "example.com", "://loop", "java\nscript:1", "my app://"])(
+  "refuses the malformed link %j",
+  (url) => {
+    expect(getHandoffUrlError(url)).toBe("Enter a link like myapp:// or https://example.com");
+  },
+);
+
+it("refuses https without a host", () => {
+  expect(getHandoffUrlError("https://")).toBe("Add an address after https://");
+});

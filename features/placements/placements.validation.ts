@@ -1,0 +1,52 @@
+import { findSite } from "@/features/sites/catalogue";
+import { getElapsedMs, type Instant, MINUTE_MS } from "@/shared/utils/instant";
+
+import type { PlacementErrors, PlacementInput } from "./placements.types";
+
+export const MAX_NOTE_LENGTH = 500;
+
+const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
+const FUTURE_TIME_MESSAGE = "Time can't be in the future";
+
+/** Counts code points, as the database constraint does. */
+export function getNoteLength(note: string): number {
+  return Array.from(note).length;
+}
+
+/**
+ * A time equal to that of `stored` is exempt from the future limit, so that a placement stays
+ * editable after the device clock is set back.
+ */
+export function validatePlacement(
+  input: PlacementInput,
+  now: Instant,
+  stored?: PlacementInput,
+): PlacementErrors {
+  function exceedsFutureLimit(field: "placedAt" | "manualRemovedAt"): boolean {
+    const instant = input[field];
+    if (instant === null || instant === stored?.[field]) return false;
+    return getElapsedMs(now, instant) > FUTURE_TOLERANCE_MS;
+  }
+
+  const errors: PlacementErrors = {};
+  if (!findSite(input.siteId)) errors.siteId = "Choose a site";
+  if (exceedsFutureLimit("placedAt")) errors.placedAt = FUTURE_TIME_MESSAGE;
+  if (exceedsFutureLimit("manualRemovedAt")) {
+    errors.manualRemovedAt = FUTURE_TIME_MESSAGE;
+  } else if (input.manualRemovedAt !== null && input.manualRemovedAt < input.placedAt) {
+    errors.manualRemovedAt = "Removal can't be before the placement";
+  }
+  if (getNoteLength(input.note) > MAX_NOTE_LENGTH) {
+    errors.note = `A note can have up to ${MAX_NOTE_LENGTH} characters`;
+  }
+  return errors;
+}
+
+export function hasErrors(errors: PlacementErrors): boolean {
+  return Object.keys(errors).length > 0;
+}
+
+export function assertValidPlacement(input: PlacementInput, now: Instant, stored?: PlacementInput): void {
+  const errors = validatePlacement(input, now, stored);
+  if (hasErrors(errors)) throw new Error(`Invalid placement fields: ${JSON.stringify(errors)}`);
+}

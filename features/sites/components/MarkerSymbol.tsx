@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/shared/components/AppText";
+import { Icon } from "@/shared/components/Icon";
+import { RADII } from "@/shared/constants/theme";
+import { useTheme } from "@/shared/hooks/use-theme";
+
+import type { ZoneMarker } from "../sites.types";
+
+type Props = { marker: ZoneMarker };
+
+/** Marker text ignores the font scale, because its zone has a fixed size. */
+export function MarkerSymbol({ marker }: Props): ReactNode {
+  const { colors } = useTheme();
+  switch (marker.kind) {
+    case "current":
+      return (
+        <View style={[styles.disc, { backgroundColor: colors.onFill }]}>
+          <View style={[styles.dot, { backgroundColor: colors.onZone }]} />
+        </View>
+      );
+    case "paused":
+      return (
+        <View style={[styles.disc, { backgroundColor: colors.onZone }]}>
+          <Icon name="pause" size={12} color="onFill" />
+        </View>
+      );
+    case "selected":
+      return <Icon name="checkmark" size={14} color="onZone" />;
+    case "suggestion":
+      return (
+        <View style={[styles.disc, { backgroundColor: colors.accentFill }]}>
+          <AppText variant="footnoteStrong" color="onFill" allowFontScaling={false}>
+            {marker.rank}
+          </AppText>
+        </View>
+      );
+    case "text":
+      return (
+        <AppText
+          variant="footnoteStrong"
+          allowFontScaling={false}
+          style={{ color: marker.color ?? colors.onZone }}
+        >
+          {marker.text}
+        </AppText>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 19, height: 19, borderRadius: RADII.pill, alignItems: "center", justifyContent: "center" },
+  dot: { width: 9, height: 9, borderRadius: RADII.pill },
+});

@@ -1,0 +1,26 @@
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card } from "./Card";
+import { Divider } from "./Divider";
+
+type Props = { children: ReactNode };
+
+/** A card with a divider between its children. */
+export function RowGroup({ children }: Props): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.group}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingVertical: 0, gap: 0 },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GRADIENTS, RADII, SIZES, SPACING } from "@/shared/constants/theme";
+import { useTheme } from "@/shared/hooks/use-theme";
+
+import { AppText, COMPACT_FONT_SCALE } from "./AppText";
+import type { ChoiceProps } from "./choice.types";
+import { DiagonalGradient } from "./DiagonalGradient";
+import { OpacityPressable } from "./OpacityPressable";
+
+type Props<Value> = ChoiceProps<Value> & { variant?: "gradient" | "tint" };
+
+const VARIANTS = {
+  gradient: { thumbColor: "onFill", selectedColor: "accentFill", color: "onFill", text: "label" },
+  tint: { thumbColor: "surface", selectedColor: "accent", color: "textSecondary", text: "captionStrong" },
+} as const;
+
+export function SegmentedSwitch<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = "tint",
+}: Props<Value>): ReactNode {
+  const { colors } = useTheme();
+  const { thumbColor, selectedColor, color, text } = VARIANTS[variant];
+  const isGradient = variant === "gradient";
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {isGradient ? (
+        <DiagonalGradient gradient={GRADIENTS.fill} style={styles.track} />
+      ) : (
+        <View style={[styles.track, styles.tintTrack, { backgroundColor: colors.accentTint }]} />
+      )}
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <OpacityPressable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View
+              style={[
+                styles.thumb,
+                isGradient && styles.gradientThumb,
+                isSelected && { backgroundColor: colors[thumbColor] },
+              ]}
+            >
+              <AppText
+                variant={text}
+                color={isSelected ? selectedColor : color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </OpacityPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", paddingHorizontal: SPACING.xs },
+  track: { position: "absolute", inset: 0, borderRadius: RADII.control },
+  tintTrack: { marginVertical: 3 },
+  segment: { flexGrow: 1, flexShrink: 1, height: SIZES.touchTarget, justifyContent: "center" },
+  thumb: {
+    height: 30,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.control - 3,
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  gradientThumb: { height: 36, minWidth: 74 },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GRADIENTS, SIZES, SPACING } from "@/shared/constants/theme";
+
+import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
+import { GradientBorder } from "./GradientBorder";
+import { InlineError } from "./InlineError";
+
+type Props = AppTextInputProps & { error?: string | null; footer?: ReactNode };
+
+export function TextField({ error, footer, style, ...inputProps }: Props): ReactNode {
+  return (
+    <View style={styles.field}>
+      <GradientBorder gradient={error ? GRADIENTS.danger : GRADIENTS.border}>
+        <AppTextInput style={[styles.input, style]} {...inputProps} />
+        {footer}
+      </GradientBorder>
+      <InlineError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  input: {
+    minHeight: SIZES.control - 2 * SIZES.gradientBorder,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

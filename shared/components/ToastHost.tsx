@@ -1,0 +1,36 @@
+import { createContext, type ReactNode, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { useRequiredContext } from "@/shared/hooks/use-required-context";
+
+import { ToastBanner, type ToastContent } from "./ToastBanner";
+
+type Props = { children: ReactNode };
+type ShowToast = (toast: ToastContent) => void;
+
+const TOAST_DURATION_MS = 6000;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+/** Shows one toast at a time above `children`. A native modal covers it, so a modal needs its own host. */
+export function ToastHost({ children }: Props): ReactNode {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastBanner key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, "ToastHost");
+}

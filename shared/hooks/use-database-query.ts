@@ -1,0 +1,50 @@
+import { useEffect, useState } from "react";
+
+import type { SqlReader } from "@/shared/database/database.types";
+import { useServices } from "@/shared/services/services-context";
+import { subscribeToForeground } from "@/shared/utils/app-state";
+
+export type QueryState<Data> =
+  | { status: "loading" }
+  | { status: "error"; error: unknown; retryQuery: () => void }
+  | { status: "success"; data: Data };
+
+/**
+ * Runs `query`, and again after each edit, merge or return to the foreground. `query` must have a
+ * stable identity. The previous result is kept until the next one arrives, and while
+ * `isEnabled` is false.
+ */
+export function useDatabaseQuery<Data>(
+  query: (reader: SqlReader) => Promise<Data>,
+  { isEnabled = true }: { isEnabled?: boolean } = {},
+): QueryState<Data> {
+  const { database } = useServices();
+  const [state, setState] = useState<QueryState<Data>>({ status: "loading" });
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    let isSubscribed = true;
+
+    async function runQuery(): Promise<void> {
+      try {
+        const data = await database.runRead(query);
+        if (isSubscribed) setState({ status: "success", data });
+      } catch (error) {
+        if (isSubscribed) setState({ status: "error", error, retryQuery: runQuery });
+      }
+    }
+
+    void runQuery();
+    const unsubscribeFromForeground = subscribeToForeground(runQuery);
+    const unsubscribeFromWrites = database.subscribeToWrites((kind) => {
+      if (kind !== "metadata") void runQuery();
+    });
+    return () => {
+      isSubscribed = false;
+      unsubscribeFromForeground();
+      unsubscribeFromWrites();
+    };
+  }, [database, query, isEnabled]);
+
+  return state;
+}

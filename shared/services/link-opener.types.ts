@@ -1,0 +1,5 @@
+export type LinkOpener = {
+  /** Rejects if no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+};
