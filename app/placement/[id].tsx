@@ -1,0 +1,1 @@
+export { EditPlacementScreen as default } from "@/features/history/components/EditPlacementScreen";

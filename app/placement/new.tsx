@@ -1,0 +1,1 @@
+export { ConfirmPlacementScreen as default } from "@/features/home/components/ConfirmPlacementScreen";

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+
+import { SiteSummary } from "@/features/placements/components/SiteSummary";
+import { getSiteStatus } from "@/features/rotation/heatmap.utils";
+import type { SiteStatus } from "@/features/rotation/rotation.types";
+import type { Site } from "@/features/sites/sites.types";
+import { getOtherTrackId, TRACK_NOUNS } from "@/features/tracks/tracks.utils";
+import { Badge } from "@/shared/components/Badge";
+import { InlineMessage } from "@/shared/components/InlineMessage";
+import { formatRelativeDay } from "@/shared/utils/date-format";
+import type { Instant } from "@/shared/utils/instant";
+import { collapseWhitespace } from "@/shared/utils/text-format";
+
+import type { SiteContext } from "../api/get-site-context";
+import { BAND_LABELS, formatLastUse } from "../home.utils";
+
+type Props = SiteContext & { site: Site; now: Instant };
+
+export function SiteContextSummary({ site, snapshot, lastNote, now }: Props): ReactNode {
+  const trackId = snapshot.track.id;
+  const status = getSiteStatus(snapshot, site, now);
+  return (
+    <>
+      <SiteSummary
+        site={site}
+        overline={`New ${TRACK_NOUNS[trackId]} site`}
+        badge={<LastUseBadge status={status} />}
+      />
+      {status.isOccupiedByOtherTrack && (
+        <InlineMessage
+          icon="information-circle"
+          color="warning"
+          message={`Your ${TRACK_NOUNS[getOtherTrackId(trackId)]} is on this site`}
+        />
+      )}
+      {lastNote && (
+        <InlineMessage
+          icon="document-text-outline"
+          numberOfLines={3}
+          message={`Last note here (${formatRelativeDay(lastNote.placedAt, now)}): ${collapseWhitespace(lastNote.note)}`}
+        />
+      )}
+    </>
+  );
+}
+
+function LastUseBadge({ status: { isCurrent, band, elapsedDays } }: { status: SiteStatus }): ReactNode {
+  if (isCurrent) return <Badge label="On now" />;
+  const prefix = elapsedDays === null ? "" : "last used ";
+  const label = `${BAND_LABELS[band]} · ${prefix}${formatLastUse(elapsedDays)}`;
+  if (band === "ready") return <Badge label={label} />;
+  return <Badge label={label} color="onZone" backgroundColor={band} />;
+}

@@ -1,0 +1,4 @@
+import { createDeviceServices } from "@/bootstrap/create-device-services";
+import { registerApp } from "@/bootstrap/register-app";
+
+registerApp(createDeviceServices);
