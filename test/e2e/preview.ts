@@ -1,0 +1,88 @@
+import { test as base, expect } from "@playwright/test";
+
+/** The status bar and home indicator of an iPhone with a 390 × 844 screen. */
+export const PHONE_INSETS = { top: 47, bottom: 34 };
+
+/** Drives the exported preview by role and label. */
+export class Preview {
+  constructor(readonly page) {}
+
+  async open() {
+    await this.page.goto("/");
+    await this.page.getByRole("heading").first().waitFor();
+  }
+
+  /** `sampleLabel` names a sample journal of the control panel. */
+  async openWithJournal(sampleLabel) {
+    await this.open();
+    await this.runControl("Granted");
+    await this.runControl(sampleLabel);
+    await this.getButton(/^Suggestion 1/).waitFor();
+  }
+
+  runControl(label) {
+    return this.page.evaluate((controlLabel) => globalThis.runControl(controlLabel), label);
+  }
+
+  async setSafeAreaInsets(insets) {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  }
+
+  getControl(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getButton(name) {
+    return this.getControl("button", name);
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** The last match is the topmost one when a dialog repeats a label. */
+  pressButton(name) {
+    return this.getButton(name).last().click();
+  }
+
+  pressRadio(name) {
+    return this.getControl("radio", name).click();
+  }
+
+  pressTab(name) {
+    return this.getControl("tab", name).click();
+  }
+
+  fillField(label, text) {
+    return this.page.getByLabel(label, { exact: true }).fill(text);
+  }
+
+  async pickImportFile(content) {
+    const fileChooser = this.page.waitForEvent("filechooser");
+    await this.pressButton(/^Choose (a|another) file$/);
+    await (
+      await fileChooser
+    ).setFiles({ name: "history.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
+  }
+}
+
+/** Every test fails on a console error, an uncaught exception or a request to another origin. */
+export const test = base.extend<{ preview: Preview }>({
+  preview: async ({ page, context, baseURL }, provideFixture) => {
+    const violations = [];
+    context.on("console", (message) => message.type() === "error" && violations.push(message.text()));
+    context.on("weberror", (webError) => violations.push(webError.error().message));
+    context.on(
+      "request",
+      (request) => new URL(request.url()).origin !== baseURL && violations.push(request.url()),
+    );
+    page.on("websocket", (webSocket) => violations.push(webSocket.url()));
+
+    await provideFixture(new Preview(page));
+
+    expect(violations).toEqual([]);
+  },
+});
+
+export { expect };
