@@ -31,6 +31,7 @@ module.exports = defineConfig([
     plugins: { "react-native": reactNativePlugin },
     settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
     rules: {
+      curly: ["error", "multi-line"],
       "no-nested-ternary": "error",
       "react-native/no-unused-styles": "error",
       "import/order": [

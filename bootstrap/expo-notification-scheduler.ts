@@ -17,8 +17,9 @@ async function createAndroidChannel(): Promise<void> {
 }
 
 function convertPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted || status.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL)
+  if (status.granted || status.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) {
     return "granted";
+  }
   // `status.status` is unreliable: a new Android install reports "denied".
   return status.canAskAgain ? "undetermined" : "denied";
 }

@@ -1,3 +1,6 @@
+// Hermes has no `crypto.getRandomValues`, which uuid needs.
+import "react-native-get-random-values";
+
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";

@@ -1,21 +1,15 @@
 import type { NotificationPermission } from "@/shared/services/notification-scheduler.types";
 
+import { type ControlGroup, simulateForeground } from "./control-group";
 import { devServices, sqlFaultInjector } from "./dev-services";
+import { ICLOUD_CONTROLS } from "./icloud-controls";
 import { loadSampleJournal, resetJournal } from "./sample-journal";
-
-type ControlGroup = {
-  title: string;
-  describeState: () => string;
-  /** By label. Labels are unique across groups. */
-  controls: Record<string, () => unknown>;
-};
 
 const { database, notificationScheduler, linkOpener } = devServices;
 
 function setPermission(permission: NotificationPermission): void {
   notificationScheduler.permission = permission;
-  // On a phone, a return from the system settings is a foreground event.
-  globalThis.document?.dispatchEvent(new Event("visibilitychange"));
+  simulateForeground();
 }
 
 export const CONTROL_GROUPS: ControlGroup[] = [
@@ -58,6 +52,7 @@ export const CONTROL_GROUPS: ControlGroup[] = [
       "Not installed": () => (linkOpener.isLoopingAppInstalled = false),
     },
   },
+  ICLOUD_CONTROLS,
   {
     title: "Storage",
     describeState: () => `Writes fail: ${sqlFaultInjector.shouldFail("COMMIT")}.`,

@@ -11,7 +11,8 @@ function deleteAllRows(transaction: SqlConnection): Promise<void> {
     DELETE FROM placements;
     DELETE FROM tracks;
     DELETE FROM sitePauses;
-    REPLACE INTO preferences (id) VALUES (1);
+    DELETE FROM syncCheckpoint;
+    REPLACE INTO preferences DEFAULT VALUES;
   `);
 }
 

@@ -30,8 +30,9 @@ export class InMemoryNotificationScheduler implements NotificationScheduler {
   }
 
   async scheduleNotification(request: NotificationRequest): Promise<string> {
-    if (request.fireAt <= getCurrentInstant())
+    if (request.fireAt <= getCurrentInstant()) {
       throw new Error(`fireAt must be in the future, received ${request.fireAt}`);
+    }
     const notificationId = createId();
     this.notifications.push({ ...request, notificationId });
     return notificationId;

@@ -49,6 +49,7 @@ export function getZoneMarkers(status: SiteStatus, suggestions: SiteStatus[]): Z
   const suggestionIndex = suggestions.findIndex(({ site }) => site.id === status.site.id);
   if (suggestionIndex >= 0) markers.push({ kind: "suggestion", rank: suggestionIndex + 1 });
   if (status.pausedUntil) markers.push({ kind: "paused" });
-  if (status.band !== "ready") markers.push({ kind: "text", text: `${status.elapsedDays}d` });
+  const { band, elapsedDays } = status;
+  if (band !== "ready" && elapsedDays !== null) markers.push({ kind: "elapsedDays", elapsedDays });
   return markers;
 }

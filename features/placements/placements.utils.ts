@@ -1,6 +1,12 @@
-import { addDuration, getElapsedMs, HOUR_MS, type Instant } from "@/shared/utils/instant";
+import {
+  addDuration,
+  getElapsedMs,
+  getMonotonicInstant,
+  HOUR_MS,
+  type Instant,
+} from "@/shared/utils/instant";
 
-import type { Placement } from "./placements.types";
+import type { Placement, Tombstone } from "./placements.types";
 
 /** Wear is elapsed time, so the due time's clock reading shifts across a clock change. */
 export function getDueAt(placedAt: Instant, wearHours: number): Instant {
@@ -10,4 +16,8 @@ export function getDueAt(placedAt: Instant, wearHours: number): Instant {
 /** Zero while the `placedAt` of a current placement is later than `now`. */
 export function getWearMs(placement: Pick<Placement, "placedAt" | "removedAt">, now: Instant): number {
   return Math.max(0, getElapsedMs(placement.placedAt, placement.removedAt ?? now));
+}
+
+export function createTombstone({ id, updatedAt }: Pick<Placement, "id" | "updatedAt">): Tombstone {
+  return { id, updatedAt: getMonotonicInstant(updatedAt), deleted: true };
 }

@@ -3,8 +3,6 @@ import type { Instant } from "@/shared/utils/instant";
 
 import type { SitePause } from "./sites.types";
 
-export const PAUSE_WEEK_COUNTS = [1, 2, 4];
-
 /** The end of the site's pause, or null if the site is not paused at `now`. */
 export function getPauseEnd(pauses: SitePause[], siteId: string, now: Instant): Instant | null {
   const pausedUntil = pauses.find((pause) => pause.siteId === siteId)?.pausedUntil;

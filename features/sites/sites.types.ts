@@ -42,7 +42,8 @@ export type ZoneMarker =
   | { kind: "paused" }
   | { kind: "selected" }
   | { kind: "suggestion"; rank: number }
-  | { kind: "text"; text: string; color?: string };
+  | { kind: "elapsedDays"; elapsedDays: number }
+  | { kind: "count"; count: number; color: string; backgroundColor: string };
 
 export type ZoneAppearance = {
   fillColor: string;

@@ -13,6 +13,7 @@ type Props = {
   title: string;
   message: string;
   isDestructive?: boolean;
+  isCancelDisabled?: boolean;
   cancelLabel?: string;
   onCancel: () => void;
   /** The inputs and actions above the cancel button. They stay visible while the message scrolls. */
@@ -23,21 +24,27 @@ export function Dialog({
   title,
   message,
   isDestructive = false,
+  isCancelDisabled = false,
   cancelLabel = "Cancel",
   onCancel,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+
+  function requestCancel(): void {
+    if (!isCancelDisabled) onCancel();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={requestCancel}
     >
-      <Scrim onPress={onCancel} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container} onAccessibilityEscape={onCancel}>
+      <Scrim onPress={requestCancel} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container} onAccessibilityEscape={requestCancel}>
         <GradientBorder
           gradient={isDestructive ? GRADIENTS.danger : GRADIENTS.border}
           radius={RADII.tile}
@@ -57,7 +64,12 @@ export function Dialog({
           </ScrollView>
           <View style={styles.section}>
             {children}
-            <ActionButton variant="secondary" label={cancelLabel} onPress={onCancel} />
+            <ActionButton
+              variant="secondary"
+              label={cancelLabel}
+              disabled={isCancelDisabled}
+              onPress={onCancel}
+            />
           </View>
         </GradientBorder>
       </KeyboardAvoidingView>

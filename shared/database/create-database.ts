@@ -6,6 +6,9 @@ import { runAtomically } from "./run-atomically";
 
 const CONNECTION_PRAGMAS = "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;";
 
+/** The first checkpoint removes the old pages from the log even if VACUUM fails for lack of space. */
+const PURGE_SQL = "PRAGMA wal_checkpoint(TRUNCATE); VACUUM; PRAGMA wal_checkpoint(TRUNCATE);";
+
 /** The first operation opens and migrates the database. If that fails, the next operation retries it. */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
   const enqueueTask = createTaskQueue();
@@ -35,8 +38,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
       listeners.forEach((listener) => listener(kind));
       return result;
     },
-    purgeDeletedContent: () =>
-      enqueueOperation((writer) => writer.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
+    waitForQueuedOperations: () => enqueueTask(() => Promise.resolve()),
+    purgeDeletedContent: () => enqueueOperation((writer) => writer.execAsync(PURGE_SQL)),
     subscribeToWrites(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -30,6 +30,8 @@ export type Database = SqlReader & {
     kind: WriteKind,
     operation: (transaction: SqlConnection) => Promise<Result>,
   ): Promise<Result>;
+  /** Resolves when the operations that are queued now have finished. */
+  waitForQueuedOperations(): Promise<void>;
   /** Removes deleted content from the database file and its write-ahead log. */
   purgeDeletedContent(): Promise<void>;
   /** Returns the function that unsubscribes. */

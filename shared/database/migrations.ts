@@ -59,15 +59,35 @@ const SCHEMA_VERSION_1 = `
 
   -- One row. updatedAt and pending describe bodyFigureId, the only synced column.
   CREATE TABLE preferences (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
+    id TEXT PRIMARY KEY DEFAULT 'default' CHECK (id = 'default'),
     bodyFigureId TEXT NOT NULL DEFAULT 'medium',
     updatedAt TEXT NOT NULL DEFAULT '1970-01-01T00:00:00.000Z',
     pending INTEGER NOT NULL DEFAULT 0 CHECK (pending IN (0, 1)),
     onboardingDone INTEGER NOT NULL DEFAULT 0 CHECK (onboardingDone IN (0, 1)),
     disclaimerAcceptedAt TEXT,
+    syncEnabled INTEGER NOT NULL DEFAULT 1 CHECK (syncEnabled IN (0, 1)),
+    syncState TEXT NOT NULL DEFAULT 'off' CHECK (syncState IN ('on', 'off', 'error')),
+    syncCause TEXT DEFAULT 'notChecked',
+    lastSyncAt TEXT,
     CONSTRAINT onboardingRequiresDisclaimer CHECK (onboardingDone = 0 OR disclaimerAcceptedAt NOTNULL)
   ) STRICT;
-  INSERT INTO preferences (id) VALUES (1);
+  INSERT INTO preferences DEFAULT VALUES;
+
+  -- Every row that syncs, under its record type and id.
+  CREATE VIEW syncedRows AS
+  SELECT 'Placement' AS type, id, updatedAt, pending FROM placements
+  UNION ALL SELECT 'Track', id, updatedAt, pending FROM tracks
+  UNION ALL SELECT 'SitePause', siteId, updatedAt, pending FROM sitePauses
+  UNION ALL SELECT 'Preferences', id, updatedAt, pending FROM preferences;
+
+  -- No row until the journal is bound to an iCloud account.
+  CREATE TABLE syncCheckpoint (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    accountId TEXT NOT NULL,
+    cursor TEXT,
+    formatVersion INTEGER NOT NULL,
+    hasSeenZone INTEGER NOT NULL CHECK (hasSeenZone IN (0, 1))
+  ) STRICT;
 
   CREATE TABLE scheduledReminders (
     notificationId TEXT PRIMARY KEY,

@@ -9,14 +9,20 @@ export type QueryState<Data> =
   | { status: "error"; error: unknown; retryQuery: () => void }
   | { status: "success"; data: Data };
 
+type QueryOptions = {
+  /** While false, the query does not run and keeps its last result. */
+  isEnabled?: boolean;
+  /** Also runs the query after a write of the kind "metadata". */
+  readsMetadata?: boolean;
+};
+
 /**
  * Runs `query`, and again after each edit, merge or return to the foreground. `query` must have a
- * stable identity. The previous result is kept until the next one arrives, and while
- * `isEnabled` is false.
+ * stable identity. The previous result is kept until the next one arrives.
  */
 export function useDatabaseQuery<Data>(
   query: (reader: SqlReader) => Promise<Data>,
-  { isEnabled = true }: { isEnabled?: boolean } = {},
+  { isEnabled = true, readsMetadata = false }: QueryOptions = {},
 ): QueryState<Data> {
   const { database } = useServices();
   const [state, setState] = useState<QueryState<Data>>({ status: "loading" });
@@ -37,14 +43,14 @@ export function useDatabaseQuery<Data>(
     void runQuery();
     const unsubscribeFromForeground = subscribeToForeground(runQuery);
     const unsubscribeFromWrites = database.subscribeToWrites((kind) => {
-      if (kind !== "metadata") void runQuery();
+      if (readsMetadata || kind !== "metadata") void runQuery();
     });
     return () => {
       isSubscribed = false;
       unsubscribeFromForeground();
       unsubscribeFromWrites();
     };
-  }, [database, query, isEnabled]);
+  }, [database, query, isEnabled, readsMetadata]);
 
   return state;
 }

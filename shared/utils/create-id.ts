@@ -1,5 +1,3 @@
-import "react-native-get-random-values";
-
 import { v4 } from "uuid";
 
 export function createId(): string {

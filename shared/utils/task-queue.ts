@@ -10,3 +10,18 @@ export function createTaskQueue(): EnqueueTask {
     return result;
   };
 }
+
+/** Returns a function that enqueues `task`. Calls made while a run is waiting to start share that run. */
+export function createCoalescedTask(
+  task: () => Promise<void>,
+  enqueueTask: EnqueueTask = createTaskQueue(),
+): () => Promise<void> {
+  let waitingRun: Promise<void> | null = null;
+  return () => {
+    waitingRun ??= enqueueTask(() => {
+      waitingRun = null;
+      return task();
+    });
+    return waitingRun;
+  };
+}

@@ -1,6 +1,6 @@
 import type { Database } from "@/shared/database/database.types";
-import { getMonotonicInstant } from "@/shared/utils/instant";
 
+import { createTombstone } from "../placements.utils";
 import { getPlacement } from "./get-placement";
 import { upsertPlacementRecords } from "./upsert-placement-records";
 
@@ -9,9 +9,6 @@ export function deletePlacement(database: Database, placementId: string): Promis
   return database.runTransaction("edit", async (transaction) => {
     const stored = await getPlacement(transaction, placementId);
     if (!stored) return;
-    const updatedAt = getMonotonicInstant(stored.updatedAt);
-    await upsertPlacementRecords(transaction, [{ id: placementId, updatedAt, deleted: true }], {
-      pending: true,
-    });
+    await upsertPlacementRecords(transaction, [createTombstone(stored)], { pending: true });
   });
 }

@@ -24,8 +24,9 @@ describe("createPlacement", () => {
   });
 
   it("orders placements with equal placedAt by insertion", async () => {
-    for (const note of ["a", "b", "c", "d"])
+    for (const note of ["a", "b", "c", "d"]) {
       await insertTestPlacement(database, { placedAt: latest.placedAt, note });
+    }
 
     const history = await getTrackHistory(database);
     expect(history.map(({ note }) => note)).toEqual(["", "Private", "a", "b", "c", "d"]);

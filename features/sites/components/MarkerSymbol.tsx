@@ -36,20 +36,31 @@ export function MarkerSymbol({ marker }: Props): ReactNode {
           </AppText>
         </View>
       );
-    case "text":
+    case "elapsedDays":
       return (
-        <AppText
-          variant="footnoteStrong"
-          allowFontScaling={false}
-          style={{ color: marker.color ?? colors.onZone }}
-        >
-          {marker.text}
+        <AppText variant="footnoteStrong" color="onZone" allowFontScaling={false}>
+          {marker.elapsedDays}d
         </AppText>
+      );
+    case "count":
+      // The background keeps a count readable where it is wider than its zone.
+      return (
+        <View style={[styles.countBadge, { backgroundColor: marker.backgroundColor }]}>
+          <AppText
+            variant="footnoteStrong"
+            allowFontScaling={false}
+            style={[{ color: marker.color }, marker.count >= 100 && styles.longCount]}
+          >
+            {marker.count}
+          </AppText>
+        </View>
       );
   }
 }
 
 const styles = StyleSheet.create({
   disc: { width: 19, height: 19, borderRadius: RADII.pill, alignItems: "center", justifyContent: "center" },
+  countBadge: { borderRadius: 4 },
+  longCount: { fontSize: 8 },
   dot: { width: 9, height: 9, borderRadius: RADII.pill },
 });

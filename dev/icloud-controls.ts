@@ -1,0 +1,65 @@
+import { encodeRecord } from "@/features/sync/cloudkit/cloudkit-records";
+import { getCurrentInstant } from "@/shared/utils/instant";
+
+import { type ControlGroup, simulateForeground } from "./control-group";
+import { iCloudModule } from "./dev-services";
+import { createSamplePlacements, type SampleOptions } from "./sample-placements";
+import { FakeCloudAccount } from "./stand-ins/fake-cloud-account";
+import type { FakeICloudModule } from "./stand-ins/fake-icloud-module";
+
+type NetworkCondition = Partial<Pick<FakeICloudModule, "delayMs" | "requestFailure" | "getSaveFailure">>;
+
+const firstAccount = new FakeCloudAccount("first");
+const secondAccount = new FakeCloudAccount("second");
+// The journal survives a page reload but these accounts do not. An empty zone makes it upload again.
+firstAccount.createZone();
+secondAccount.createZone();
+
+function setAccount(account: FakeCloudAccount | null): void {
+  iCloudModule.account = account;
+  simulateForeground();
+}
+
+function setNetworkCondition(condition: NetworkCondition): void {
+  Object.assign(iCloudModule, { delayMs: 0, requestFailure: null, getSaveFailure: () => null }, condition);
+  simulateForeground();
+}
+
+function changeRemoteState(applyChange: (account: FakeCloudAccount) => void): void {
+  applyChange(iCloudModule.account ?? firstAccount);
+  simulateForeground();
+}
+
+function uploadFromOtherDevice(options: SampleOptions): void {
+  changeRemoteState((account) => {
+    for (const content of createSamplePlacements(options, getCurrentInstant())) {
+      account.putRecord(encodeRecord({ type: "Placement", id: content.id, content }));
+    }
+  });
+}
+
+export const ICLOUD_CONTROLS: ControlGroup = {
+  title: "iCloud",
+  describeState() {
+    const { account, requestFailure, delayMs } = iCloudModule;
+    if (!account) return "Signed out.";
+    return `Account: ${account.accountId}. Records: ${account.records.size}. Failure: ${requestFailure?.code ?? "none"}. Delay: ${delayMs} ms.`;
+  },
+  controls: {
+    "Signed out": () => setAccount(null),
+    "Signed in": () => setAccount(firstAccount),
+    "Another account": () => setAccount(secondAccount),
+    Online: () => setNetworkCondition({}),
+    Offline: () => setNetworkCondition({ requestFailure: { code: "networkUnavailable" } }),
+    Slow: () => setNetworkCondition({ delayMs: 4000 }),
+    Busy: () => setNetworkCondition({ requestFailure: { code: "zoneBusy", retryAfterSeconds: 3 } }),
+    Failing: () => setNetworkCondition({ requestFailure: { code: "unknown" } }),
+    "iCloud full": () => setNetworkCondition({ getSaveFailure: () => ({ code: "quotaExceeded" }) }),
+    "Expire cursor": () => changeRemoteState((account) => account.expireChangeTokens()),
+    "Delete zone": () => changeRemoteState((account) => account.deleteZone("userDeletedZone")),
+    "Other phone logs 1": () => uploadFromOtherDevice({ placementCount: 1, hoursUntilDue: 72 }),
+    "Other phone logs 100": () => uploadFromOtherDevice({ placementCount: 100 }),
+    "Other phone logs 1,600": () => uploadFromOtherDevice({ placementCount: 1600 }),
+    "Other phone logs 16,000": () => uploadFromOtherDevice({ placementCount: 16_000 }),
+  },
+};
