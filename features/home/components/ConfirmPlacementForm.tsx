@@ -6,6 +6,9 @@ import { NoteField } from "@/features/placements/components/NoteField";
 import { TimeField } from "@/features/placements/components/TimeField";
 import type { StoredPlacement } from "@/features/placements/placements.types";
 import { hasErrors, validatePlacement } from "@/features/placements/placements.validation";
+import { ReminderPreview } from "@/features/reminders/components/ReminderPreview";
+import { SitePauseLink } from "@/features/sites/components/SitePauseLink";
+import { getPauseEnd } from "@/features/sites/site-pauses.utils";
 import type { Site } from "@/features/sites/sites.types";
 import type { Track } from "@/features/tracks/tracks.types";
 import { ActionButton } from "@/shared/components/ActionButton";
@@ -67,9 +70,12 @@ export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props):
             <Divider />
             <TimeField label="Placed" value={placedAt} error={errors.placedAt} onChange={setPickedTime} />
             <NoteField value={note} error={errors.note} height={64} onChange={setNote} />
-            {snapshot.latestPlacement && placedAt < snapshot.latestPlacement.placedAt && (
+            {snapshot.latestPlacement && placedAt < snapshot.latestPlacement.placedAt ? (
               <InlineMessage icon="time-outline" message={BACKDATED_MESSAGE} />
+            ) : (
+              <ReminderPreview track={track} placedAt={placedAt} now={now} />
             )}
+            <SitePauseLink site={site} pausedUntil={getPauseEnd(snapshot.pauses, site.id, now)} />
           </ScreenContent>
           <ScreenFooter>
             {hasFailed && <InlineError message={SAVE_FAILED_MESSAGE} />}
@@ -91,5 +97,5 @@ export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props):
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingBottom: SPACING.xs },
+  content: { gap: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -27,8 +27,9 @@ export function ConfirmPlacementScreen(): ReactNode {
   const closeScreen = useCloseScreen();
   const site = findSite(siteId);
 
-  if (site && isTrackId(trackId))
+  if (site && isTrackId(trackId)) {
     return <ConfirmSheet key={`${trackId}/${site.id}`} track={tracks[trackId]} site={site} />;
+  }
   return (
     <BottomSheet onRequestClose={closeScreen}>
       <NotFoundMessage title="Site not found" message="Choose a site on the body map instead." />

@@ -3,13 +3,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Placement } from "@/features/placements/placements.types";
+import { PermissionPrompt } from "@/features/reminders/components/PermissionPrompt";
 import type { Track } from "@/features/tracks/tracks.types";
 import { TRACK_ICONS } from "@/features/tracks/tracks.utils";
 import { AppText } from "@/shared/components/AppText";
 import { Card } from "@/shared/components/Card";
 import { Icon } from "@/shared/components/Icon";
 import { OpacityPressable } from "@/shared/components/OpacityPressable";
-import { SPACING } from "@/shared/constants/theme";
+import { RADII, SPACING } from "@/shared/constants/theme";
 import type { Instant } from "@/shared/utils/instant";
 
 import { getCardContent } from "../current-site-card.utils";
@@ -28,6 +29,7 @@ export function CurrentSiteCard(props: Props): ReactNode {
   return (
     <Card style={styles.card}>
       <PlacementSummary {...props} />
+      <PermissionPrompt track={props.track} style={styles.permissionPrompt} />
     </Card>
   );
 }
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 7,
   },
+  permissionPrompt: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   details: { flex: 1, gap: SPACING.xxs, marginLeft: SPACING.lg },
 });

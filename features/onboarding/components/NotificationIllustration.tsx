@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { REMINDER_BODY } from "@/features/reminders/reminders.utils";
 import { AppLogo } from "@/shared/components/AppLogo";
 import { AppText } from "@/shared/components/AppText";
 import { Card } from "@/shared/components/Card";
@@ -17,7 +18,7 @@ export function NotificationIllustration(): ReactNode {
         <View style={styles.text}>
           <AppText variant="captionStrong">Pump site change due in 2 hours</AppText>
           <AppText variant="caption" color="textSecondary">
-            Tap to choose your next site.
+            {REMINDER_BODY}
           </AppText>
         </View>
       </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useReminderPermission } from "@/features/reminders/components/RemindersProvider";
 import { ActionButton } from "@/shared/components/ActionButton";
 import { InfoCard } from "@/shared/components/InfoCard";
 import { InlineError } from "@/shared/components/InlineError";
@@ -15,12 +16,13 @@ import { StepLayout } from "./StepLayout";
 type Props = { answers: OnboardingAnswers };
 
 export function RemindersStep({ answers }: Props): ReactNode {
-  const { database, notificationScheduler } = useServices();
+  const { database } = useServices();
+  const { requestPermission } = useReminderPermission();
   const { hasFailed, submitForm } = useSubmit(() => completeOnboarding(database, answers));
 
   async function requestPermissionAndSubmit(): Promise<void> {
     // A failed request must not block onboarding: Home offers the request again.
-    await notificationScheduler.requestPermission().catch(() => undefined);
+    await requestPermission().catch(() => undefined);
     await submitForm();
   }
 
