@@ -1,0 +1,93 @@
+import { type ReactNode, useDeferredValue, useState } from "react";
+
+import { ActionButton } from "@/shared/components/ActionButton";
+import { InlineError } from "@/shared/components/InlineError";
+import { MessageView } from "@/shared/components/MessageView";
+import { ProgressBar } from "@/shared/components/ProgressBar";
+import { ScreenContent } from "@/shared/components/ScreenContent";
+import { ScreenFooter } from "@/shared/components/ScreenFooter";
+import { useSubmit } from "@/shared/hooks/use-submit";
+import { useServices } from "@/shared/services/services-context";
+import { formatCount } from "@/shared/utils/text-format";
+
+import { importPlacements } from "../api/import-placements";
+import type { CsvFile } from "../api/pick-csv-file";
+import type { StoredPlacementKey } from "../csv.types";
+import { DateOrderQuestion } from "./DateOrderQuestion";
+import { ImportRowDetails } from "./ImportRowDetails";
+import { ImportSummary } from "./ImportSummary";
+import { SiteMappingList } from "./SiteMappingList";
+import { type ImportAnswers, useImportPlan } from "../hooks/use-import-plan";
+
+type Props = {
+  file: CsvFile;
+  stored: StoredPlacementKey[];
+  onChooseFile: () => void;
+  onImported: (importedCount: number) => void;
+};
+
+const FAILURE_MESSAGE =
+  "Couldn't import, so nothing was added. Check that your phone has free space, then try again.";
+
+export function ImportPreview({ file, stored, onChooseFile, onImported }: Props): ReactNode {
+  const { database } = useServices();
+  const [answers, setAnswers] = useState<ImportAnswers>({
+    dateOrder: file.dateOrder,
+    siteMappings: new Map(),
+  });
+  const [progress, setProgress] = useState(0);
+  // Deferred, so that an answer is displayed before a large file is planned again.
+  const plannedAnswers = useDeferredValue(answers);
+  const plan = useImportPlan(file, stored, plannedAnswers);
+  const newRows = plan?.newRows ?? [];
+  const { isSubmitted, hasFailed, submitForm } = useSubmit(() =>
+    importPlacements(database, newRows, setProgress).then(onImported),
+  );
+
+  if (isSubmitted) {
+    return (
+      <MessageView
+        icon="download-outline"
+        title="Importing…"
+        message={`Adding ${formatCount(newRows.length, "placement")} to your journal.`}
+      >
+        <ProgressBar label="Import progress" fraction={progress} />
+      </MessageView>
+    );
+  }
+  return (
+    <>
+      <ScreenContent>
+        {file.ambiguousDate && (
+          <DateOrderQuestion
+            ambiguousDate={file.ambiguousDate}
+            value={answers.dateOrder}
+            onChange={(dateOrder) => setAnswers({ ...answers, dateOrder })}
+          />
+        )}
+        {plan && (
+          <>
+            <ImportSummary plan={plan} />
+            <SiteMappingList
+              names={plan.unknownSiteNames}
+              value={answers.siteMappings}
+              onChange={(siteMappings) => setAnswers({ ...answers, siteMappings })}
+            />
+            <ImportRowDetails plan={plan} />
+          </>
+        )}
+      </ScreenContent>
+      <ScreenFooter>
+        {hasFailed && <InlineError message={FAILURE_MESSAGE} />}
+        {newRows.length > 0 && (
+          <ActionButton
+            label={`Import ${formatCount(newRows.length, "placement")}`}
+            disabled={answers !== plannedAnswers}
+            onPress={submitForm}
+          />
+        )}
+        <ActionButton variant="secondary" label="Choose another file" onPress={onChooseFile} />
+      </ScreenFooter>
+    </>
+  );
+}

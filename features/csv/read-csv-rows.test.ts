@@ -1,0 +1,64 @@
+import { readCsvText } from "@/test/import-csv";
+
+import { readCsvRows } from "./read-csv-rows";
+
+const HEADER = "Device,Site,Placed,Note";
+const ROW = 'Pump,"Back of left arm, low",2027-01-05,Café';
+
+it.each([
+  ["a byte order mark", `\uFEFF${HEADER}\n${ROW}`],
+  ["CRLF line ends", `${HEADER}\r\n${ROW}\r\n`],
+  ["CR line ends", `${HEADER}\r${ROW}\r`],
+  ["semicolons", "Device;Site;Placed;Note\nPump;Back of left arm, low;2027-01-05;Café"],
+  ["tabs", "Device\tSite\tPlaced\tNote\nPump\tBack of left arm, low\t2027-01-05\tCafé"],
+  [
+    "reordered columns in upper case",
+    'NOTE,PLACED,SITE,DEVICE\nCafé,2027-01-05,"Back of left arm, low",Pump',
+  ],
+  ["padding", " Device ; Site ; Placed ; Note \n Pump ; Back of left arm, low ; 2027-01-05 ; Café "],
+  ["an extra column", `Lot,${HEADER}\n17,${ROW}`],
+  ["trailing separators", `${HEADER},,\n${ROW},,`],
+  ["blank rows", `\n${HEADER}\n\n,,,\n${ROW}\n \n`],
+  ["a title above the header", `Sites; 2027; mine\n\n${HEADER}\n${ROW}`],
+])("reads a file with %s like a clean one", (_description, text) => {
+  expect(readCsvText(text)).toMatchObject([
+    {
+      device: "Pump",
+      site: "Back of left arm, low",
+      placed: "2027-01-05",
+      note: "Café",
+      hasSurplusCells: false,
+    },
+  ]);
+});
+
+it("numbers rows as a spreadsheet does", () => {
+  const rows = readCsvText(`Title\n${HEADER}\nPump,Thigh,2027-01-01,"two\nlines"\n\n${ROW}`);
+
+  expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
+});
+
+it("accepts 50,000 rows", () => {
+  expect(readCsvText(HEADER + "\nPump,Thigh,2027-01-05".repeat(50_000))).toHaveLength(50_000);
+});
+
+it.each([
+  ["no content", " \n", "This file is empty"],
+  ["only a header", HEADER, "no placements"],
+  ["a missing column", "Device,Site,When\nPump,Thigh,2027-01-05", "Not found: Placed."],
+  ["a repeated column", `${HEADER},Site\n${ROW},Thigh`, "two Site columns"],
+  [
+    "an unclosed quote",
+    `${HEADER}\nPump,Thigh,2027-01-01,"open\nPump,Thigh,2027-01-04,`,
+    "Row 2 has a quotation mark",
+  ],
+  ["50,001 rows", HEADER + "\nPump,Thigh,2027-01-05".repeat(50_001), "more than 50,000 rows"],
+])("refuses a file with %s", (_description, text, expectedMessage) => {
+  expect(() => readCsvText(text)).toThrow(expectedMessage);
+});
+
+it.each(["latin1", "utf16le"])("refuses %s text by naming the encoding", (encoding) => {
+  expect(() => readCsvRows(Uint8Array.from(Buffer.from(`${HEADER}\n${ROW}`, encoding)))).toThrow(
+    "isn't UTF-8 text",
+  );
+});

@@ -1,0 +1,25 @@
+import type { Instant } from "@/shared/utils/instant";
+
+import type { ImportRow, StoredPlacementKey } from "./csv.types";
+
+export function truncateToMinute(instant: Instant): string {
+  return instant.slice(0, "YYYY-MM-DDTHH:MM".length);
+}
+
+function getMinuteKey({ trackId, siteId, placedAt }: StoredPlacementKey): string {
+  return `${trackId} ${siteId} ${truncateToMinute(placedAt)}`;
+}
+
+function getLocalDayKey({ trackId, siteId, placedAt }: StoredPlacementKey): string {
+  return `${trackId} ${siteId} ${new Date(placedAt).toDateString()}`;
+}
+
+/**
+ * Returns a predicate for rows that are already stored: same device, site and minute. A row without a
+ * time matches by day, because its default time can differ between two imports.
+ */
+export function createStoredPlacementMatcher(stored: StoredPlacementKey[]): (row: ImportRow) => boolean {
+  const minuteKeys = new Set(stored.map(getMinuteKey));
+  const dayKeys = new Set(stored.map(getLocalDayKey));
+  return (row) => (row.hasTime ? minuteKeys.has(getMinuteKey(row)) : dayKeys.has(getLocalDayKey(row)));
+}

@@ -1,0 +1,27 @@
+import { getStoredPlacementKeys } from "@/features/csv/api/get-stored-placement-keys";
+import { importPlacements } from "@/features/csv/api/import-placements";
+import { createImportPlan } from "@/features/csv/create-import-plan";
+import { detectDateOrder } from "@/features/csv/detect-date-order";
+import { parseRow } from "@/features/csv/parse-row";
+import { readCsvRows } from "@/features/csv/read-csv-rows";
+import { createStoredPlacementMatcher } from "@/features/csv/stored-placement-matcher";
+import { getCurrentInstant } from "@/shared/utils/instant";
+
+export function readCsvText(text) {
+  return readCsvRows(new TextEncoder().encode(text));
+}
+
+/** The stages of the import screen, without the user's answers. */
+export async function planCsvImport(database, text) {
+  const now = getCurrentInstant();
+  const rows = readCsvText(text);
+  const { dateOrder } = detectDateOrder(rows, now);
+  const parsedRows = rows.map((row) => parseRow(row, dateOrder, now));
+  const isStored = createStoredPlacementMatcher(await getStoredPlacementKeys(database));
+  return createImportPlan(parsedRows, { siteMappings: new Map(), isStored, now });
+}
+
+export async function importCsvText(database, text, onProgress = () => undefined) {
+  const { newRows } = await planCsvImport(database, text);
+  return importPlacements(database, newRows, onProgress);
+}
