@@ -6,6 +6,8 @@ import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { PreferencesProvider, usePreferences } from "@/features/preferences/components/PreferencesProvider";
+import { RemindersProvider } from "@/features/reminders/components/RemindersProvider";
+import { SyncProvider } from "@/features/sync/components/SyncProvider";
 import { TrackSelectionProvider } from "@/features/tracks/components/TrackSelectionProvider";
 import { TracksProvider } from "@/features/tracks/components/TracksProvider";
 import { RecoveryScreen } from "@/shared/components/RecoveryScreen";
@@ -32,9 +34,13 @@ export default function RootLayout(): ReactNode {
         <PreferencesProvider>
           <TracksProvider>
             <TrackSelectionProvider>
-              <ToastHost>
-                <RootStack />
-              </ToastHost>
+              <RemindersProvider>
+                <SyncProvider>
+                  <ToastHost>
+                    <RootStack />
+                  </ToastHost>
+                </SyncProvider>
+              </RemindersProvider>
             </TrackSelectionProvider>
           </TracksProvider>
         </PreferencesProvider>
@@ -59,6 +65,8 @@ function RootStack(): ReactNode {
           options={{ presentation: "transparentModal", animation: "fade" }}
         />
         <Stack.Screen name="placement/[id]" />
+        <Stack.Screen name="areas/[trackId]" />
+        <Stack.Screen name="import" />
         <Stack.Screen name="+not-found" />
       </Stack.Protected>
       <Stack.Protected guard={!onboardingDone}>

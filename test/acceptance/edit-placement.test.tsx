@@ -42,6 +42,13 @@ describe("acceptance check 10: deleting in History", () => {
     await deleteOpenPlacement();
   });
 
+  it("cancels the reminder", () => {
+    const { cancelNotification, notifications } = services.notificationScheduler;
+
+    expect(cancelNotification).toHaveBeenCalledTimes(1);
+    expect(notifications).toEqual([]);
+  });
+
   it("returns the zone to ready", async () => {
     await pressControl("tab", "Home");
 

@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { readFile, writeFile } from "node:fs/promises";
 
 /** The status bar and home indicator of an iPhone with a 390 × 844 screen. */
 export const PHONE_INSETS = { top: 47, bottom: 34 };
@@ -58,12 +59,18 @@ export class Preview {
     return this.page.getByLabel(label, { exact: true }).fill(text);
   }
 
+  async downloadText(buttonName) {
+    const download = this.page.waitForEvent("download");
+    await this.pressButton(buttonName);
+    return readFile(await (await download).path(), "utf8");
+  }
+
   async pickImportFile(content) {
+    const filePath = base.info().outputPath("import.csv");
+    await writeFile(filePath, content);
     const fileChooser = this.page.waitForEvent("filechooser");
     await this.pressButton(/^Choose (a|another) file$/);
-    await (
-      await fileChooser
-    ).setFiles({ name: "history.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
+    await (await fileChooser).setFiles(filePath);
   }
 }
 

@@ -1,0 +1,1 @@
+export { TrackSettingsScreen as default } from "@/features/settings/components/TrackSettingsScreen";

@@ -1,0 +1,4 @@
+export type SiteSelectionProps = {
+  enabledSiteIds: string[];
+  onChange: (siteIds: string[], isEnabled: boolean) => void;
+};

@@ -1,0 +1,89 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { getTrack } from "@/features/tracks/api/get-track";
+import { updateTrack } from "@/features/tracks/api/update-track";
+import { SAVE_FAILED_MESSAGE } from "@/shared/constants/messages";
+
+import { advanceTime, getButton, getZoneColors, pressButton, pressControl, renderApp } from "../render-app";
+import { createTestServices } from "../test-services";
+
+let services, database;
+beforeEach(async () => {
+  services = await createTestServices();
+  database = services.database;
+});
+
+it("applies every stepper press while earlier writes are still queued", async () => {
+  await renderApp(services, "/settings/pump");
+  database.runRead(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+
+  for (let count = 0; count < 5; count++) fireEvent.press(getButton("Increase wear length"));
+  fireEvent.press(getButton("Decrease rest window"));
+  await advanceTime(1000);
+
+  expect(await getTrack(database, "pump")).toMatchObject({ wearHours: 77, restDays: 13 });
+});
+
+it("disables the stepper at the end of its range", async () => {
+  await updateTrack(database, "cgm", { wearHours: 720 });
+
+  await renderApp(services, "/settings/cgm");
+
+  expect(getButton("Increase wear length")).toBeDisabled();
+});
+
+it.each([
+  ["the end of a drag", "rNCSliderSlidingComplete"],
+  ["a screen reader adjustment", "rNCSliderValueChange"],
+])("saves the slider value on %s", async (_description, eventName) => {
+  await renderApp(services, "/settings/pump");
+
+  fireEvent(screen.getByLabelText("Rest window"), eventName, { nativeEvent: { value: 30 } });
+  await advanceTime();
+
+  expect(await getTrack(database, "pump")).toMatchObject({ restDays: 30 });
+});
+
+describe("after a failed write", () => {
+  beforeEach(async () => {
+    await renderApp(services, "/settings/pump");
+    database.faults.failCommits();
+    await pressControl("switch", "Evening heads-up");
+  });
+
+  it("shows the stored value", () => {
+    expect(screen.getByRole("switch", { name: "Evening heads-up" })).not.toBeChecked();
+  });
+
+  it("shows a toast", () => {
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+  });
+});
+
+describe("the site checklist, opened from Home", () => {
+  beforeEach(async () => {
+    await updateTrack(database, "pump", { enabledSiteIds: [] });
+    await renderApp(services);
+    await pressButton("Choose areas in settings");
+  });
+
+  it("enables a whole region", async () => {
+    await pressControl("checkbox", "Lower back, all sites");
+
+    expect(await getTrack(database, "pump")).toMatchObject({
+      enabledSiteIds: ["lower_back_L", "lower_back_R"],
+    });
+  });
+
+  it("marks a region with some enabled sites as mixed", async () => {
+    await pressControl("checkbox", "Left lower back");
+
+    expect(screen.getByRole("checkbox", { name: "Lower back, all sites" })).toBePartiallyChecked();
+  });
+
+  it("shows the selection on the map", async () => {
+    await pressControl("checkbox", "Left lower back");
+
+    expect(getZoneColors()).toMatchObject({ lower_back_L: "ready", lower_back_R: "disabledZone" });
+  });
+});

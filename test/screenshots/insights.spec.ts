@@ -1,0 +1,32 @@
+import { defineMainScenario, defineScenario } from "./capture";
+
+async function scrollToEnd(preview) {
+  await preview.getText(/^For your care team/).scrollIntoViewIfNeeded();
+}
+
+defineMainScenario("insights", async (preview, captureScreen) => {
+  await preview.openWithJournal("Six months");
+  await preview.pressTab("Insights");
+  await captureScreen("insights");
+  await scrollToEnd(preview);
+  await captureScreen("insights-end");
+  await preview.pressButton(/^Right upper thigh, used/);
+  await captureScreen("history-one-site");
+});
+
+defineScenario("insights by journal size", async (preview, captureScreen) => {
+  await preview.openWithJournal("Empty");
+  await captureScreen("home-empty");
+  await preview.pressTab("Insights");
+  await captureScreen("insights-empty");
+  await preview.runControl("Signed in");
+  await preview.runControl("Other phone logs 1");
+  await preview.getText("By region").waitFor();
+  await scrollToEnd(preview);
+  await captureScreen("insights-one-placement");
+  await preview.runControl("Signed out");
+  await preview.runControl("16,000 placements");
+  await preview.pressRadio("All");
+  await preview.getText("12,308").scrollIntoViewIfNeeded();
+  await captureScreen("insights-16000");
+});
