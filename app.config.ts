@@ -25,6 +25,11 @@ const config: ExpoConfig = {
   android: {
     package: BUNDLE_ID,
     allowBackup: false,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-foreground.png",
       backgroundImage: "./assets/images/adaptive-background.png",
@@ -32,6 +37,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    "./plugins/with-privacy-defaults",
     ["expo-router", { sitemap: false }],
     "expo-localization",
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: "#098D00" }],

@@ -11,6 +11,6 @@ const isHeadless = !process.stdout.isTTY || process.getuid?.() === 0;
 const startArguments = ["start", "dev", "--port", port];
 
 console.log(`Fallow preview: http://localhost:${port}`);
-if (isHeadless)
+if (isHeadless) {
   runExpo([...startArguments, "--localhost"], { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" });
-else runExpo(startArguments, { EXPO_OFFLINE: "1" });
+} else runExpo(startArguments, { EXPO_OFFLINE: "1" });
