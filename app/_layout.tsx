@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { PreferencesProvider, usePreferences } from "@/features/preferences/components/PreferencesProvider";
 import { RemindersProvider } from "@/features/reminders/components/RemindersProvider";
+import { RotationProvider } from "@/features/rotation/components/RotationProvider";
 import { SyncProvider } from "@/features/sync/components/SyncProvider";
 import { TrackSelectionProvider } from "@/features/tracks/components/TrackSelectionProvider";
 import { TracksProvider } from "@/features/tracks/components/TracksProvider";
@@ -31,21 +32,29 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style="auto" />
       <ThemeProvider value={colorScheme === "dark" ? DarkTheme : DefaultTheme}>
-        <PreferencesProvider>
-          <TracksProvider>
-            <TrackSelectionProvider>
-              <RemindersProvider>
-                <SyncProvider>
-                  <ToastHost>
-                    <RootStack />
-                  </ToastHost>
-                </SyncProvider>
-              </RemindersProvider>
-            </TrackSelectionProvider>
-          </TracksProvider>
-        </PreferencesProvider>
+        <AppProviders>
+          <RootStack />
+        </AppProviders>
       </ThemeProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <PreferencesProvider>
+      <RotationProvider>
+        <TracksProvider>
+          <TrackSelectionProvider>
+            <RemindersProvider>
+              <SyncProvider>
+                <ToastHost>{children}</ToastHost>
+              </SyncProvider>
+            </RemindersProvider>
+          </TrackSelectionProvider>
+        </TracksProvider>
+      </RotationProvider>
+    </PreferencesProvider>
   );
 }
 

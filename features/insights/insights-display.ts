@@ -28,11 +28,16 @@ export function getMetrics({ track, placementCount, medianWearMs, fullRestCount 
 }
 
 /** The color is relative to the most used site. */
-export function getSiteUsage({ useCountBySiteId }: Insights, siteId: string): SiteUsage {
+export function getSiteUsage(
+  { useCountBySiteId }: Insights,
+  siteId: string,
+  colorScheme: "light" | "dark",
+): SiteUsage {
   const useCount = useCountBySiteId.get(siteId) ?? 0;
   if (useCount === 0) return { useCount, colors: undefined };
   const scaleMax = Math.max(USAGE_SCALE.length, ...useCountBySiteId.values());
-  return { useCount, colors: USAGE_SCALE[Math.ceil((useCount / scaleMax) * USAGE_SCALE.length) - 1] };
+  const level = Math.ceil((useCount / scaleMax) * USAGE_SCALE.length);
+  return { useCount, colors: USAGE_SCALE[colorScheme === "light" ? level - 1 : USAGE_SCALE.length - level] };
 }
 
 /** The length of a region's bar, as a fraction of the longest. */

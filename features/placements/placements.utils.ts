@@ -21,3 +21,7 @@ export function getWearMs(placement: Pick<Placement, "placedAt" | "removedAt">, 
 export function createTombstone({ id, updatedAt }: Pick<Placement, "id" | "updatedAt">): Tombstone {
   return { id, updatedAt: getMonotonicInstant(updatedAt), deleted: true };
 }
+
+export function getCurrentSiteId(latestPlacement: Placement | null): string | null {
+  return latestPlacement?.removedAt === null ? latestPlacement.siteId : null;
+}

@@ -1,3 +1,4 @@
+import { getCurrentSiteId } from "@/features/placements/placements.utils";
 import { getPauseEnd } from "@/features/sites/site-pauses.utils";
 import type { Site } from "@/features/sites/sites.types";
 import { DAY_MS, getElapsedMs, type Instant } from "@/shared/utils/instant";
@@ -41,7 +42,7 @@ export function getSiteStatus(snapshot: RotationSnapshot, site: Site, now: Insta
     band: getHeatmapBand(elapsedDays, track.restDays),
     pausedUntil: getPauseEnd(snapshot.pauses, site.id, now),
     isEnabled: track.enabledSiteIds.includes(site.id),
-    isCurrent: latestPlacement?.removedAt === null && latestPlacement.siteId === site.id,
+    isCurrent: getCurrentSiteId(latestPlacement) === site.id,
     isOccupiedByOtherTrack: snapshot.otherTrackSiteId === site.id,
   };
 }

@@ -1,6 +1,6 @@
 import type { Placement } from "@/features/placements/placements.types";
 import type { Site, SitePause } from "@/features/sites/sites.types";
-import type { Track } from "@/features/tracks/tracks.types";
+import type { Track, TrackId } from "@/features/tracks/tracks.types";
 import type { Instant } from "@/shared/utils/instant";
 
 export type HeatmapBand = "recent" | "resting" | "recovering" | "ready";
@@ -8,11 +8,16 @@ export type HeatmapBand = "recent" | "resting" | "recovering" | "ready";
 /** The elapsed days that map to `band`. `maxDays` is null for the unbounded last range. */
 export type BandRange = { band: HeatmapBand; minDays: number; maxDays: number | null };
 
-/** The stored facts that one track's heatmap and suggestions depend on. */
-export type RotationSnapshot = {
-  track: Track;
+export type TrackUsage = {
   latestPlacement: Placement | null;
   lastPlacedAtBySiteId: Record<string, Instant | null>;
+};
+
+export type RotationData = Record<TrackId, TrackUsage> & { pauses: SitePause[] };
+
+/** Everything that one track's heatmap and suggestions depend on. */
+export type RotationSnapshot = TrackUsage & {
+  track: Track;
   /** The current site of the other track, if that track is enabled. */
   otherTrackSiteId: string | null;
   pauses: SitePause[];

@@ -56,7 +56,7 @@ const TEXT_BY_CAUSE: Record<SyncCause, StatusText> = {
 
 const SYNC_ON_TEXT: StatusText = {
   title: "Sync is on",
-  message: "Your journal is kept in your own private iCloud, and shared between the iPhones signed in to it.",
+  message: "Your journal syncs between your iPhones through your own private iCloud.",
 };
 
 export const SYNC_ICONS: Record<SyncOverview["syncState"], IconName> = {

@@ -43,6 +43,12 @@ export function MetricRow({ metrics }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", marginHorizontal: -SPACING.xl },
-  metric: { flex: 1, alignItems: "center" },
+  row: { flexDirection: "row", marginHorizontal: -SPACING.lg },
+  metric: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "26%",
+    paddingHorizontal: SPACING.xs,
+    alignItems: "center",
+  },
 });

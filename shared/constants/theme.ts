@@ -17,6 +17,7 @@ export const LIGHT_COLORS = {
   danger: "#C81E28",
   dangerTint: "#FEECEC",
   warning: "#A34A00",
+  warningTint: "#FFF1DC",
   figureFill: "#F1F3EC",
   figureStroke: "#C5CCBD",
   disabledZone: "#DEE2D8",
@@ -43,6 +44,7 @@ export const DARK_COLORS: ThemeColors = {
   danger: "#FF8A8C",
   dangerTint: "#3A1D1B",
   warning: "#FFB86A",
+  warningTint: "#372A14",
   figureFill: "#252F1F",
   figureStroke: "#4A5841",
   disabledZone: "#343F2D",
@@ -68,7 +70,7 @@ export const REGION_GRADIENTS = {
   flank: ["#B4C0D3", "#55657E"],
 } as const satisfies Record<string, Gradient>;
 
-/** From least to most used. */
+/** From least to most used on a light background, and the reverse on a dark one. */
 export const USAGE_SCALE = [
   { fill: "#DCE0FF", text: LIGHT_COLORS.onZone },
   { fill: "#B2B9FF", text: LIGHT_COLORS.onZone },

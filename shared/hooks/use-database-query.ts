@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { useEffect, useState } from "react";
 
 import type { SqlReader } from "@/shared/database/database.types";
@@ -33,8 +34,9 @@ export function useDatabaseQuery<Data>(
 
     async function runQuery(): Promise<void> {
       try {
-        const data = await database.runRead(query);
-        if (isSubscribed) setState({ status: "success", data });
+        const result: QueryState<Data> = { status: "success", data: await database.runRead(query) };
+        // An equal result keeps its identity, so that an unrelated write renders nothing.
+        if (isSubscribed) setState((previous) => (dequal(previous, result) ? previous : result));
       } catch (error) {
         if (isSubscribed) setState({ status: "error", error, retryQuery: runQuery });
       }

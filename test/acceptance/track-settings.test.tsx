@@ -68,22 +68,22 @@ describe("the site checklist, opened from Home", () => {
   });
 
   it("enables a whole region", async () => {
-    await pressControl("checkbox", "Lower back, all sites");
+    await pressControl("checkbox", "Abdomen, all sites");
 
     expect(await getTrack(database, "pump")).toMatchObject({
-      enabledSiteIds: ["lower_back_L", "lower_back_R"],
+      enabledSiteIds: ["abdomen_L_upper", "abdomen_R_upper", "abdomen_L_lower", "abdomen_R_lower"],
     });
   });
 
   it("marks a region with some enabled sites as mixed", async () => {
-    await pressControl("checkbox", "Left lower back");
+    await pressControl("checkbox", "Left upper abdomen");
 
-    expect(screen.getByRole("checkbox", { name: "Lower back, all sites" })).toBePartiallyChecked();
+    expect(screen.getByRole("checkbox", { name: "Abdomen, all sites" })).toBePartiallyChecked();
   });
 
   it("shows the selection on the map", async () => {
-    await pressControl("checkbox", "Left lower back");
+    await pressControl("checkbox", "Left upper abdomen");
 
-    expect(getZoneColors()).toMatchObject({ lower_back_L: "ready", lower_back_R: "disabledZone" });
+    expect(getZoneColors()).toMatchObject({ abdomen_L_upper: "ready", abdomen_R_upper: "disabledZone" });
   });
 });

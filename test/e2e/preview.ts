@@ -6,7 +6,11 @@ export const PHONE_INSETS = { top: 47, bottom: 34 };
 
 /** Drives the exported preview by role and label. */
 export class Preview {
-  constructor(readonly page) {}
+  /** `pressDurationMs` is the time from pointer down to pointer up. */
+  constructor(
+    readonly page,
+    readonly pressDurationMs = 0,
+  ) {}
 
   async open() {
     await this.page.goto("/");
@@ -43,16 +47,20 @@ export class Preview {
   }
 
   /** The last match is the topmost one when a dialog repeats a label. */
+  pressControl(role, name) {
+    return this.getControl(role, name).last().click({ delay: this.pressDurationMs });
+  }
+
   pressButton(name) {
-    return this.getButton(name).last().click();
+    return this.pressControl("button", name);
   }
 
   pressRadio(name) {
-    return this.getControl("radio", name).click();
+    return this.pressControl("radio", name);
   }
 
   pressTab(name) {
-    return this.getControl("tab", name).click();
+    return this.pressControl("tab", name);
   }
 
   fillField(label, text) {

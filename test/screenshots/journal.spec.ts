@@ -7,10 +7,10 @@ defineMainScenario("onboarding", async (preview, captureScreen) => {
   await captureScreen("onboarding-1-notice");
   await preview.pressButton("I understand");
   await captureScreen("onboarding-2-devices");
-  await preview.getControl("checkbox", "Pump").click();
-  await preview.getControl("checkbox", "CGM").click();
+  await preview.pressControl("checkbox", "Pump");
+  await preview.pressControl("checkbox", "CGM");
   await captureScreen("onboarding-2-no-device");
-  await preview.getControl("checkbox", "Pump").click();
+  await preview.pressControl("checkbox", "Pump");
   await preview.pressButton("Continue");
   await captureScreen("onboarding-3-figure");
   await preview.pressButton("Continue");

@@ -20,13 +20,13 @@ defineMainScenario("settings", async (preview, captureScreen) => {
   await preview.pressButton(/^Pump,/);
   await captureScreen("track-settings");
   await preview.runControl("Denied");
-  await preview.getControl("switch", "Offer to open my looping app").click();
+  await preview.pressControl("switch", "Offer to open my looping app");
   await preview.pressRadio("Other link");
   await preview.fillField("Link to open", "http://example.com");
   await preview.getText(/^Saved link/).scrollIntoViewIfNeeded();
   await captureScreen("track-settings-refused-link");
   await preview.pressButton(/^Areas I use/);
-  await preview.getControl("checkbox", "Right upper abdomen").click();
+  await preview.pressControl("checkbox", "Right upper abdomen");
   await preview.pressButton("Pause Left lower abdomen");
   await captureScreen("pause-dialog");
   await preview.pressButton("Pause for 2 weeks");
@@ -42,11 +42,11 @@ defineScenario("areas and pauses", async (preview, captureScreen) => {
   await preview.pressButton("Cancel");
   await captureScreen("home-paused");
   await preview.pressButton("Edit areas");
-  for (const label of REGION_LABELS) await preview.getControl("checkbox", `${label}, all sites`).click();
+  for (const label of REGION_LABELS) await preview.pressControl("checkbox", `${label}, all sites`);
   await preview.pressButton("Back");
   await captureScreen("home-no-areas");
   await preview.pressButton("Choose areas in settings");
-  await preview.getControl("checkbox", "Left upper abdomen").click();
+  await preview.pressControl("checkbox", "Left upper abdomen");
   await preview.pressButton("Back");
   await captureScreen("home-no-other-sites");
 });
@@ -55,7 +55,7 @@ defineScenario("both tracks off", async (preview, captureScreen) => {
   await openSettings(preview);
   for (const tileName of [/^Pump,/, /^CGM,/]) {
     await preview.pressButton(tileName);
-    await preview.getControl("switch", /^I wear a/).click();
+    await preview.pressControl("switch", /^I wear a/);
     await captureScreen("track-settings-off");
     await preview.pressButton("Back");
   }
@@ -66,7 +66,7 @@ defineScenario("both tracks off", async (preview, captureScreen) => {
 defineScenario("hand-off", async (preview, captureScreen) => {
   await openSettings(preview);
   await preview.pressButton(/^Pump,/);
-  await preview.getControl("switch", "Offer to open my looping app").click();
+  await preview.pressControl("switch", "Offer to open my looping app");
   await preview.pressTab("Home");
   await preview.pressButton(/^Suggestion 1/);
   await preview.pressButton("Confirm");
@@ -109,8 +109,8 @@ defineScenario("sync", async (preview, captureScreen) => {
   await preview.pressButton("Sync this journal with this iCloud account");
   await captureScreen("sync-rebind-dialog");
   await preview.pressButton("Cancel");
-  await preview.getControl("switch", "Sync with iCloud").click();
+  await preview.pressControl("switch", "Sync with iCloud");
   await captureScreen("sync-disabled");
-  await preview.getControl("switch", "Sync with iCloud").click();
+  await preview.pressControl("switch", "Sync with iCloud");
   await captureScreen("sync-checking");
 });

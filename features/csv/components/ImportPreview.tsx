@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useState } from "react";
 
 import { ActionButton } from "@/shared/components/ActionButton";
 import { InlineError } from "@/shared/components/InlineError";
+import { MessageCard } from "@/shared/components/MessageCard";
 import { MessageView } from "@/shared/components/MessageView";
 import { ProgressBar } from "@/shared/components/ProgressBar";
 import { ScreenContent } from "@/shared/components/ScreenContent";
@@ -58,6 +59,13 @@ export function ImportPreview({ file, stored, onChooseFile, onImported }: Props)
   return (
     <>
       <ScreenContent>
+        {!plan && (
+          <MessageCard
+            icon="calendar-outline"
+            title="One question first"
+            message={`Fallow found ${formatCount(file.rows.length, "row")}, and needs to know how you write dates.`}
+          />
+        )}
         {file.ambiguousDate && (
           <DateOrderQuestion
             ambiguousDate={file.ambiguousDate}

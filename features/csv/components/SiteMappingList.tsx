@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useBodyFigure } from "@/features/preferences/components/PreferencesProvider";
 import { findSite } from "@/features/sites/catalogue";
-import { SitePickerMap } from "@/features/sites/components/SitePickerMap";
 import type { Site } from "@/features/sites/sites.types";
 import { LinkRow } from "@/shared/components/LinkRow";
 import { TitledCard } from "@/shared/components/TitledCard";
@@ -10,6 +8,7 @@ import { formatCount } from "@/shared/utils/text-format";
 
 import type { SiteMappings, UnknownSiteName } from "../csv.types";
 import { ExpandableList } from "./ExpandableList";
+import { SiteMappingSheet } from "./SiteMappingSheet";
 
 type Props = {
   names: UnknownSiteName[];
@@ -18,33 +17,22 @@ type Props = {
 };
 
 export function SiteMappingList({ names, value, onChange }: Props): ReactNode {
-  const figure = useBodyFigure();
-  const [expandedName, setExpandedName] = useState<string | null>(null);
+  const [selectedEntry, setSelectedEntry] = useState<UnknownSiteName | null>(null);
 
   function mapName(normalizedName: string, site: Site): void {
-    setExpandedName(null);
+    setSelectedEntry(null);
     onChange(new Map(value).set(normalizedName, site.id));
   }
 
-  function renderName({ name, normalizedName, rowCount }: UnknownSiteName): ReactNode {
-    const mappedSite = findSite(value.get(normalizedName));
-    const isExpanded = expandedName === normalizedName;
+  function renderEntry(entry: UnknownSiteName): ReactNode {
+    const mappedSite = findSite(value.get(entry.normalizedName));
     return (
-      <>
-        <LinkRow
-          icon={mappedSite ? "checkmark-circle" : "help-circle-outline"}
-          label={`“${name}” (${formatCount(rowCount, "row")})`}
-          value={mappedSite?.label ?? "Choose a site"}
-          onPress={() => setExpandedName(isExpanded ? null : normalizedName)}
-        />
-        {isExpanded && (
-          <SitePickerMap
-            figure={figure}
-            value={mappedSite}
-            onChange={(site) => mapName(normalizedName, site)}
-          />
-        )}
-      </>
+      <LinkRow
+        icon={mappedSite ? "checkmark-circle" : "help-circle-outline"}
+        label={`“${entry.name}” (${formatCount(entry.rowCount, "row")})`}
+        value={mappedSite?.label ?? "Choose a site"}
+        onPress={() => setSelectedEntry(entry)}
+      />
     );
   }
 
@@ -54,7 +42,15 @@ export function SiteMappingList({ names, value, onChange }: Props): ReactNode {
       title="Match your site names"
       description="Fallow doesn't know these names. Show it where each one is on the map."
     >
-      <ExpandableList items={names} renderItem={renderName} />
+      <ExpandableList items={names} renderItem={renderEntry} />
+      {selectedEntry && (
+        <SiteMappingSheet
+          siteName={selectedEntry.name}
+          value={findSite(value.get(selectedEntry.normalizedName))}
+          onChange={(site) => mapName(selectedEntry.normalizedName, site)}
+          onClose={() => setSelectedEntry(null)}
+        />
+      )}
     </TitledCard>
   );
 }

@@ -74,7 +74,7 @@ export function EditPlacementForm({ placement }: Props): ReactNode {
         <NoteField
           value={draft.note}
           error={errors.note}
-          height={150}
+          minHeight={150}
           onChange={(note) => applyChange({ note })}
         />
       </ScreenContent>

@@ -41,7 +41,12 @@ export function HistoryList({ page: { filter, items }, onEndReached }: Props): R
               style={styles.monthHeader}
             />
           )}
-          <HistoryRow placement={placement} wearMs={getWearMs(placement, now)} />
+          <HistoryRow
+            placement={placement}
+            date={formatInstant(placement.placedAt, "weekdayDate")}
+            time={formatInstant(placement.placedAt, "time")}
+            wearMs={getWearMs(placement, now)}
+          />
         </>
       )}
       initialNumToRender={8}

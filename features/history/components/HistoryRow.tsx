@@ -11,17 +11,15 @@ import { Badge } from "@/shared/components/Badge";
 import { GradientPressable } from "@/shared/components/GradientPressable";
 import { SpacedRow } from "@/shared/components/SpacedRow";
 import { RADII, REGION_GRADIENTS, SPACING } from "@/shared/constants/theme";
-import { formatInstant } from "@/shared/utils/date-format";
 import { collapseWhitespace, formatLongDuration, formatShortDuration } from "@/shared/utils/text-format";
 
-type Props = { placement: Placement; wearMs: number };
+/** `date` and `time` are props, so that a memoized row follows a change of time zone. */
+type Props = { placement: Placement; date: string; time: string; wearMs: number };
 
-export const HistoryRow = memo(function HistoryRow({ placement, wearMs }: Props): ReactNode {
+export const HistoryRow = memo(function HistoryRow({ placement, date, time, wearMs }: Props): ReactNode {
   const figure = useBodyFigure();
   const site = getSite(placement.siteId);
   const isCurrent = placement.removedAt === null;
-  const date = formatInstant(placement.placedAt, "weekdayDate");
-  const time = formatInstant(placement.placedAt, "time");
   const excerpt = collapseWhitespace(placement.note);
   const wearLabel = `${isCurrent ? "on now for" : "worn for"} ${formatLongDuration(wearMs)}`;
 

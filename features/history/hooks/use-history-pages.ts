@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { useIsFocused } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 
@@ -23,7 +24,7 @@ export function useHistoryPages(filter: HistoryFilter): HistoryPages {
   const loadedRange = useRef({ filter, rowCount: PAGE_SIZE });
   const getFirstPage = useCallback(
     (reader: SqlReader) => {
-      const limit = loadedRange.current.filter === filter ? loadedRange.current.rowCount : PAGE_SIZE;
+      const limit = dequal(loadedRange.current.filter, filter) ? loadedRange.current.rowCount : PAGE_SIZE;
       return getHistoryPage(reader, filter, { limit });
     },
     [filter],

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { createPlacement } from "@/features/placements/api/create-placement";
@@ -7,6 +7,7 @@ import { TimeField } from "@/features/placements/components/TimeField";
 import type { StoredPlacement } from "@/features/placements/placements.types";
 import { hasErrors, validatePlacement } from "@/features/placements/placements.validation";
 import { ReminderPreview } from "@/features/reminders/components/ReminderPreview";
+import { useRotationSnapshot } from "@/features/rotation/components/RotationProvider";
 import { SitePauseLink } from "@/features/sites/components/SitePauseLink";
 import { getPauseEnd } from "@/features/sites/site-pauses.utils";
 import type { Site } from "@/features/sites/sites.types";
@@ -22,8 +23,6 @@ import { ScreenFooter } from "@/shared/components/ScreenFooter";
 import { UnsavedChangesGuard } from "@/shared/components/UnsavedChangesGuard";
 import { SAVE_FAILED_MESSAGE } from "@/shared/constants/messages";
 import { SPACING } from "@/shared/constants/theme";
-import type { SqlReader } from "@/shared/database/database.types";
-import { useDatabaseQuery } from "@/shared/hooks/use-database-query";
 import { useNow } from "@/shared/hooks/use-now";
 import { useScrollToEndOnKeyboard } from "@/shared/hooks/use-scroll-to-end-on-keyboard";
 import { useSubmit } from "@/shared/hooks/use-submit";
@@ -31,7 +30,6 @@ import { useServices } from "@/shared/services/services-context";
 import { getCurrentInstant, type Instant } from "@/shared/utils/instant";
 
 import { SiteContextSummary } from "./SiteContextSummary";
-import { getSiteContext } from "../api/get-site-context";
 
 type Props = {
   track: Track;
@@ -47,9 +45,7 @@ export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props):
   const { database } = useServices();
   const now = useNow();
   const scrollViewRef = useScrollToEndOnKeyboard();
-  const query = useDatabaseQuery(
-    useCallback((reader: SqlReader) => getSiteContext(reader, track.id, site.id), [track.id, site.id]),
-  );
+  const query = useRotationSnapshot(track.id);
   // Null means the moment of pressing Confirm.
   const [pickedTime, setPickedTime] = useState<Instant | null>(null);
   const [note, setNote] = useState("");
@@ -63,13 +59,13 @@ export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props):
 
   return (
     <QueryBoundary query={query}>
-      {({ snapshot, lastNote }) => (
+      {(snapshot) => (
         <>
           <ScreenContent ref={scrollViewRef} style={styles.content}>
-            <SiteContextSummary site={site} snapshot={snapshot} lastNote={lastNote} now={now} />
+            <SiteContextSummary site={site} snapshot={snapshot} now={now} />
             <Divider />
             <TimeField label="Placed" value={placedAt} error={errors.placedAt} onChange={setPickedTime} />
-            <NoteField value={note} error={errors.note} height={64} onChange={setNote} />
+            <NoteField value={note} error={errors.note} minHeight={54} onChange={setNote} />
             {snapshot.latestPlacement && placedAt < snapshot.latestPlacement.placedAt ? (
               <InlineMessage icon="time-outline" message={BACKDATED_MESSAGE} />
             ) : (

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { getRotationSnapshot } from "@/features/rotation/api/get-rotation-snapshot";
+import { useRotationSnapshot } from "@/features/rotation/components/RotationProvider";
 import type { RotationSnapshot } from "@/features/rotation/rotation.types";
 import { suggestSites } from "@/features/rotation/suggestions.utils";
 import type { Site } from "@/features/sites/sites.types";
@@ -11,8 +11,6 @@ import type { TrackId } from "@/features/tracks/tracks.types";
 import { QueryBoundary } from "@/shared/components/QueryBoundary";
 import { ScreenContent } from "@/shared/components/ScreenContent";
 import { SPACING } from "@/shared/constants/theme";
-import type { SqlReader } from "@/shared/database/database.types";
-import { useDatabaseQuery } from "@/shared/hooks/use-database-query";
 import { useNow } from "@/shared/hooks/use-now";
 
 import { CurrentSiteCard } from "./CurrentSiteCard";
@@ -28,9 +26,7 @@ export function HomeScreen(): ReactNode {
 }
 
 function RotationLoader({ trackId }: { trackId: TrackId }): ReactNode {
-  const query = useDatabaseQuery(
-    useCallback((reader: SqlReader) => getRotationSnapshot(reader, trackId), [trackId]),
-  );
+  const query = useRotationSnapshot(trackId);
   return (
     <QueryBoundary query={query}>{(snapshot) => <RotationOverview snapshot={snapshot} />}</QueryBoundary>
   );

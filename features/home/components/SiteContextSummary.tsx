@@ -2,21 +2,19 @@ import type { ReactNode } from "react";
 
 import { SiteSummary } from "@/features/placements/components/SiteSummary";
 import { getSiteStatus } from "@/features/rotation/heatmap.utils";
-import type { SiteStatus } from "@/features/rotation/rotation.types";
+import type { RotationSnapshot, SiteStatus } from "@/features/rotation/rotation.types";
 import type { Site } from "@/features/sites/sites.types";
 import { getOtherTrackId, TRACK_NOUNS } from "@/features/tracks/tracks.utils";
 import { Badge } from "@/shared/components/Badge";
 import { InlineMessage } from "@/shared/components/InlineMessage";
-import { formatRelativeDay } from "@/shared/utils/date-format";
 import type { Instant } from "@/shared/utils/instant";
-import { collapseWhitespace } from "@/shared/utils/text-format";
 
-import type { SiteContext } from "../api/get-site-context";
+import { LastSiteNote } from "./LastSiteNote";
 import { BAND_LABELS, formatLastUse } from "../home.utils";
 
-type Props = SiteContext & { site: Site; now: Instant };
+type Props = { site: Site; snapshot: RotationSnapshot; now: Instant };
 
-export function SiteContextSummary({ site, snapshot, lastNote, now }: Props): ReactNode {
+export function SiteContextSummary({ site, snapshot, now }: Props): ReactNode {
   const trackId = snapshot.track.id;
   const status = getSiteStatus(snapshot, site, now);
   return (
@@ -33,13 +31,7 @@ export function SiteContextSummary({ site, snapshot, lastNote, now }: Props): Re
           message={`Your ${TRACK_NOUNS[getOtherTrackId(trackId)]} is on this site`}
         />
       )}
-      {lastNote && (
-        <InlineMessage
-          icon="document-text-outline"
-          numberOfLines={3}
-          message={`Last note here (${formatRelativeDay(lastNote.placedAt, now)}): ${collapseWhitespace(lastNote.note)}`}
-        />
-      )}
+      <LastSiteNote trackId={trackId} siteId={site.id} now={now} />
     </>
   );
 }

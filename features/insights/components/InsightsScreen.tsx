@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { TrackScreen } from "@/features/tracks/components/TrackScreen";
 import type { TrackId } from "@/features/tracks/tracks.types";
+import { DeferredContent } from "@/shared/components/DeferredContent";
 import { QueryBoundary } from "@/shared/components/QueryBoundary";
 import { ScreenContent } from "@/shared/components/ScreenContent";
 import { SegmentedSwitch } from "@/shared/components/SegmentedSwitch";
@@ -44,13 +45,11 @@ function TrackInsights({ trackId }: { trackId: TrackId }): ReactNode {
           <ScreenContent>
             <MetricsCard insights={insights} />
             <UsageMapCard insights={insights} />
-            {insights.placementCount > 0 && (
-              <>
-                <RegionUsageCard insights={insights} />
-                <WearLengthCard insights={insights} />
-              </>
-            )}
-            <ShareReportButton range={range} />
+            {insights.placementCount > 0 && <RegionUsageCard insights={insights} />}
+            <DeferredContent>
+              {insights.placementCount > 0 && <WearLengthCard insights={insights} />}
+              <ShareReportButton range={range} />
+            </DeferredContent>
           </ScreenContent>
         )}
       </QueryBoundary>

@@ -15,7 +15,7 @@ import type { Insights } from "../insights.types";
 type Props = { insights: Insights };
 
 const LABEL_WIDTH = 76;
-const COUNT_WIDTH = 40;
+const COUNT_WIDTH = 46;
 
 export function RegionUsageCard({ insights }: Props): ReactNode {
   const { colors } = useTheme();

@@ -20,7 +20,7 @@ export function UsageMapCard({ insights }: Props): ReactNode {
   const figure = useBodyFigure();
 
   function getZoneAppearance(site: Site): ZoneAppearance {
-    const { useCount, colors } = getSiteUsage(insights, site.id);
+    const { useCount, colors } = getSiteUsage(insights, site.id, theme.colorScheme);
     return {
       fillColor: colors?.fill ?? theme.colors.disabledZone,
       markers: colors && [

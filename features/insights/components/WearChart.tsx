@@ -15,7 +15,9 @@ type Props = { wear: FinishedWear[]; targetWearMs: number };
 
 const PLOT_HEIGHT = 130;
 const CHART_HEIGHT = PLOT_HEIGHT + 36;
-const Y_AXIS_WIDTH = 36;
+const Y_AXIS_WIDTH = 30;
+/** The chart inserts this gap between the axis labels and the bars. */
+const Y_AXIS_GAP = 10;
 const SECTION_COUNT = 4;
 const MAX_BAR_WIDTH = 32;
 const MAX_DATE_LABEL_COUNT = 4;
@@ -56,7 +58,7 @@ export function WearChart({ wear, targetWearMs }: Props): ReactNode {
       accessible
       role="img"
       aria-label={`Wear length chart. ${describeWear(wear)}`}
-      onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - Y_AXIS_WIDTH)}
+      onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - Y_AXIS_WIDTH - Y_AXIS_GAP)}
       style={styles.chart}
     >
       {plotWidth > 0 && (

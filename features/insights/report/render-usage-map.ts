@@ -8,7 +8,7 @@ import type { Insights } from "../insights.types";
 
 function renderZone(insights: Insights, figure: BodyFigure, siteId: string): string {
   const { path, centerX, centerY } = getSiteShape(figure, siteId);
-  const { useCount, colors } = getSiteUsage(insights, siteId);
+  const { useCount, colors } = getSiteUsage(insights, siteId, "light");
   if (!colors) return `<path d="${path}" fill="${LIGHT_COLORS.disabledZone}"/>`;
   const fontSize = useCount < 100 ? 19 : 13;
   return `<path d="${path}" fill="${colors.fill}"/>

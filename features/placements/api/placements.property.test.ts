@@ -1,8 +1,10 @@
 import * as fc from "fast-check";
 
-import { getRotationSnapshot } from "@/features/rotation/api/get-rotation-snapshot";
+import { getRotationData } from "@/features/rotation/api/get-rotation-data";
+import { createRotationSnapshot } from "@/features/rotation/create-rotation-snapshot";
 import { getSiteStatus } from "@/features/rotation/heatmap.utils";
 import { SITE_IDS, SITES } from "@/features/sites/catalogue";
+import { getTracks } from "@/features/tracks/api/get-tracks";
 import { getCurrentInstant } from "@/shared/utils/instant";
 import {
   closeTestDatabases,
@@ -39,7 +41,11 @@ async function applyOperation(database, { type, trackId, siteId, days, targetInd
 }
 
 async function getTrackState(database, trackId) {
-  const snapshot = await getRotationSnapshot(database, trackId);
+  const snapshot = createRotationSnapshot(
+    await getRotationData(database),
+    await getTracks(database),
+    trackId,
+  );
   const bands = SITES.map((site) => getSiteStatus(snapshot, site, getCurrentInstant()).band);
   return { bands, history: await getTrackHistory(database, trackId) };
 }

@@ -7,10 +7,15 @@ import { SPACING } from "@/shared/constants/theme";
 
 import { getNoteLength, MAX_NOTE_LENGTH } from "../placements.validation";
 
-type Props = { value: string; error: string | undefined; height: number; onChange: (note: string) => void };
+type Props = {
+  value: string;
+  error: string | undefined;
+  minHeight: number;
+  onChange: (note: string) => void;
+};
 
 /** No `maxLength`: it would truncate pasted text without telling the user. */
-export function NoteField({ value, error, height, onChange }: Props): ReactNode {
+export function NoteField({ value, error, minHeight, onChange }: Props): ReactNode {
   const counter = (
     <AppText
       variant="footnote"
@@ -31,11 +36,13 @@ export function NoteField({ value, error, height, onChange }: Props): ReactNode 
       error={error}
       footer={counter}
       onChangeText={onChange}
-      style={{ height }}
+      style={[styles.input, { minHeight }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // A margin instead of padding, so that scrolled text does not touch the border.
+  input: { maxHeight: 150, marginTop: SPACING.md, paddingVertical: 0 },
   counter: { marginHorizontal: SPACING.md, marginBottom: 6 },
 });

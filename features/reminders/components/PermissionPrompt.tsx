@@ -39,10 +39,10 @@ export function PermissionPrompt({ track, style }: Props): ReactNode {
       label={LABEL}
       hitSlop={{ top: SIZES.touchTarget - MIN_HEIGHT }}
       onPress={enableNotifications}
-      style={[styles.prompt, { backgroundColor: colors.accentTint }, style]}
+      style={[styles.prompt, { backgroundColor: colors.warningTint }, style]}
     >
-      <Icon name="notifications-off" size={14} />
-      <AppText variant="footnoteStrong" color="accent" style={styles.label}>
+      <Icon name="notifications-off" size={14} color="warning" />
+      <AppText variant="footnoteStrong" color="warning" style={styles.label}>
         {LABEL}
       </AppText>
     </OpacityPressable>

@@ -1,17 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { getSitePauses } from "@/features/sites/api/get-site-pauses";
+import { useRotationSnapshot } from "@/features/rotation/components/RotationProvider";
 import { REGIONS, SITE_IDS } from "@/features/sites/catalogue";
 import type { TrackId } from "@/features/tracks/tracks.types";
 import { isTrackId, TRACK_LABELS } from "@/features/tracks/tracks.utils";
 import { NotFoundScreen } from "@/shared/components/NotFoundScreen";
 import { QueryBoundary } from "@/shared/components/QueryBoundary";
-import { ScreenContent } from "@/shared/components/ScreenContent";
 import { StackScreen } from "@/shared/components/StackScreen";
 import { SPACING } from "@/shared/constants/theme";
-import { useDatabaseQuery } from "@/shared/hooks/use-database-query";
 import { useNow } from "@/shared/hooks/use-now";
 
 import { AreaSelectionMap } from "./AreaSelectionMap";
@@ -25,7 +24,7 @@ export function AreasScreen(): ReactNode {
 
 function AreasForm({ trackId }: { trackId: TrackId }): ReactNode {
   const { track, changeTrack } = useTrackEditor(trackId);
-  const pausesQuery = useDatabaseQuery(getSitePauses);
+  const query = useRotationSnapshot(trackId);
   const now = useNow();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
 
@@ -40,21 +39,22 @@ function AreasForm({ trackId }: { trackId: TrackId }): ReactNode {
   return (
     <StackScreen title={`${TRACK_LABELS[trackId]} areas`}>
       <AreaSelectionMap {...selectionProps} />
-      <QueryBoundary query={pausesQuery}>
-        {(pauses) => (
-          <ScreenContent style={{ paddingBottom }}>
-            {REGIONS.map((region) => (
-              <RegionChecklist
-                key={region.id}
-                region={region}
-                pauses={pauses}
-                now={now}
-                {...selectionProps}
-              />
-            ))}
-          </ScreenContent>
+      <QueryBoundary query={query}>
+        {({ pauses }) => (
+          <FlatList
+            data={REGIONS}
+            initialNumToRender={2}
+            contentContainerStyle={[styles.list, { paddingBottom }]}
+            renderItem={({ item }) => (
+              <RegionChecklist region={item} pauses={pauses} now={now} {...selectionProps} />
+            )}
+          />
         )}
       </QueryBoundary>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
+});

@@ -30,7 +30,7 @@ export function EraseDialog({ onCancel }: Props): ReactNode {
       isDestructive
       isCancelDisabled={isSubmitted}
       title="Erase all data?"
-      message={`This erases every placement, note and setting on this phone, and can't be undone. ${scope}`}
+      message={`This erases every placement, note and setting on this phone, and can't be undone.\n\n${scope}`}
       onCancel={onCancel}
     >
       <TextField
