@@ -4,6 +4,7 @@ import { capitalizeText, collapseWhitespace } from "@/shared/utils/text-format";
 
 import { CsvFileError } from "./csv-file-error";
 import type { ColumnName } from "./csv.types";
+import { normalizeSeparators } from "./normalize-separators";
 
 /** `columns` has one entry per cell, which is undefined for a column that is not imported. */
 export type CsvHeader = { delimiter: string; rowNumber: number; columns: (ColumnName | undefined)[] };
@@ -26,9 +27,10 @@ const COLUMN_BY_TITLE = new Map<string, ColumnName>([
 ]);
 
 function getHeaderCandidates(text: string, delimiter: string): CsvHeader[] {
-  const { data } = parse<string[]>(text.slice(0, SEARCH_LENGTH), { delimiter });
+  const searchedText = normalizeSeparators(text.slice(0, SEARCH_LENGTH), delimiter);
+  const { data } = parse<string[]>(searchedText, { delimiter, newline: "\n" });
   return data.map((cells, index) => {
-    const titles = cells.map((cell) => collapseWhitespace(cell.replaceAll('"', "")).toLowerCase());
+    const titles = cells.map((cell) => collapseWhitespace(cell).toLowerCase());
     const titleCount = titles.findLastIndex((title) => title !== "") + 1;
     const columns = titles.slice(0, titleCount).map((title) => COLUMN_BY_TITLE.get(title));
     return { delimiter, rowNumber: index + 1, columns };

@@ -9,6 +9,8 @@ it.each([
   ["a byte order mark", `\uFEFF${HEADER}\n${ROW}`],
   ["CRLF line ends", `${HEADER}\r\n${ROW}\r\n`],
   ["CR line ends", `${HEADER}\r${ROW}\r`],
+  ["mixed line ends", `Title\r\n\n${HEADER}\n${ROW}\r\n\r\n`],
+  ["padding around quoted cells", `${HEADER}\nPump, "Back of left arm, low" , 2027-01-05, "Café" `],
   ["semicolons", "Device;Site;Placed;Note\nPump;Back of left arm, low;2027-01-05;Café"],
   ["tabs", "Device\tSite\tPlaced\tNote\nPump\tBack of left arm, low\t2027-01-05\tCafé"],
   [

@@ -5,6 +5,7 @@ import type { ColumnName, CsvRow } from "./csv.types";
 import { type CsvHeader, findCsvHeader } from "./find-csv-header";
 import { unescapeFormula } from "./formula-escape";
 import { MAX_ROW_COUNT, TOO_MANY_ROWS_MESSAGE } from "./import-limits";
+import { normalizeSeparators } from "./normalize-separators";
 
 /** Blank rows do not count toward MAX_ROW_COUNT, up to the size of a full spreadsheet. */
 const MAX_ROW_NUMBER = 1_048_576;
@@ -51,8 +52,9 @@ export function readCsvRows(bytes: Uint8Array): CsvRow[] {
   const header = findCsvHeader(text);
   const rows: CsvRow[] = [];
   let rowNumber = 0;
-  parse<string[]>(text, {
+  parse<string[]>(normalizeSeparators(text, header.delimiter), {
     delimiter: header.delimiter,
+    newline: "\n",
     step({ data: cells, errors }) {
       rowNumber++;
       if (rowNumber > MAX_ROW_NUMBER) throw new CsvFileError(TOO_MANY_ROWS_MESSAGE);
