@@ -14,9 +14,9 @@ import { TracksProvider } from "@/features/tracks/components/TracksProvider";
 import { RecoveryScreen } from "@/shared/components/RecoveryScreen";
 import { ToastHost } from "@/shared/components/ToastHost";
 import { FONT_ASSETS } from "@/shared/constants/fonts";
+import { STACK_SCREEN_OPTIONS } from "@/shared/constants/navigation";
+import { useDateSettingsRefresh } from "@/shared/hooks/use-date-settings-refresh";
 import { useTheme } from "@/shared/hooks/use-theme";
-import { subscribeToForeground } from "@/shared/utils/app-state";
-import { clearDateFormatterCache } from "@/shared/utils/date-format";
 
 /** Puts the tabs under a screen that a deep link opens. */
 export const unstable_settings = { anchor: "(tabs)" };
@@ -24,7 +24,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function RootLayout(): ReactNode {
   const { colors, colorScheme } = useTheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  useEffect(() => subscribeToForeground(clearDateFormatterCache), []);
+  useDateSettingsRefresh();
 
   // After a font error, the app continues with the system font.
   if (!areFontsLoaded && !fontError) return null;
@@ -66,7 +66,7 @@ function RootStack(): ReactNode {
 
   // A route that is missing from this list is reachable before onboarding.
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Protected guard={onboardingDone}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen

@@ -6,7 +6,7 @@ import { PreviewFrame } from "./components/PreviewFrame";
 import { runControl } from "./controls";
 import { devServices } from "./dev-services";
 
-// Lets browser tests use the controls at phone width, where the panel is hidden.
-Object.assign(globalThis, { runControl });
+// For browser tests, which run at phone width, where the panel is hidden.
+Object.assign(globalThis, { runControl, waitForDatabase: devServices.database.waitForQueuedOperations });
 
 registerApp(() => devServices, PreviewFrame);

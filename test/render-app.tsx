@@ -6,6 +6,10 @@ import { AppState, Platform, processColor } from "react-native";
 import { LIGHT_COLORS } from "@/shared/constants/theme";
 import { ServicesContext } from "@/shared/services/services-context";
 
+/** Longer than a double tap, whose second tap the app ignores. */
+const PRESS_INTERVAL_MS = 400;
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 const appStateListeners = new Set();
 
 /** Also lets pending queries and the renders that they cause finish. */
@@ -30,12 +34,21 @@ export async function returnToForeground() {
 }
 
 export async function pressControl(role, name) {
+  await advanceTime(PRESS_INTERVAL_MS);
   await userEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
 }
 
 export function pressButton(name) {
   return pressControl("button", name);
+}
+
+export function pressTab(name) {
+  return pressControl(TAB_ROLE, name);
+}
+
+export function getTab(name) {
+  return screen.getByRole(TAB_ROLE, { name });
 }
 
 export function getButton(name) {
@@ -60,6 +73,7 @@ export async function pickDateTime(label, instant) {
   }
   const nativeEvent = { timestamp: Date.parse(instant), utcOffset: 0 };
   fireEvent(screen.getByLabelText(`${label} date and time`), "change", { nativeEvent });
+  await advanceTime();
 }
 
 /** Logs a site of the visible body view from Home. */

@@ -1,8 +1,7 @@
 import { TRACK_IDS } from "@/features/tracks/tracks.types";
-import { compareInstants, type Instant } from "@/shared/utils/instant";
+import { compareInstants, type Instant, truncateToMinute } from "@/shared/utils/instant";
 
 import type { ImportRow, StoredPlacementKey } from "./csv.types";
-import { truncateToMinute } from "./stored-placement-matcher";
 
 type TimelineEntry = ImportRow | StoredPlacementKey;
 

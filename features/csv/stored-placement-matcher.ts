@@ -1,10 +1,6 @@
-import type { Instant } from "@/shared/utils/instant";
+import { truncateToMinute } from "@/shared/utils/instant";
 
 import type { ImportRow, StoredPlacementKey } from "./csv.types";
-
-export function truncateToMinute(instant: Instant): string {
-  return instant.slice(0, "YYYY-MM-DDTHH:MM".length);
-}
 
 function getMinuteKey({ trackId, siteId, placedAt }: StoredPlacementKey): string {
   return `${trackId} ${siteId} ${truncateToMinute(placedAt)}`;

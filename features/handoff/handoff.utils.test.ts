@@ -27,12 +27,13 @@ it.each([
   );
 });
 
-it.each(["", "example.com", "://loop", "java\nscript:1", "my app://"])(
-  "refuses the malformed link %j",
-  (url) => {
-    expect(getHandoffUrlError(url)).toBe("Enter a link like myapp:// or https://example.com");
-  },
-);
+it.each(["", "example.com", "://loop", "example.com:8080/loop"])("refuses the malformed link %j", (url) => {
+  expect(getHandoffUrlError(url)).toBe("Enter a link like myapp:// or https://example.com");
+});
+
+it.each(["java\nscript:1", "shortcuts://run?name=New pod"])("refuses white space in %j", (url) => {
+  expect(getHandoffUrlError(url)).toBe("A link can't contain spaces. Write %20 instead.");
+});
 
 it("refuses https without a host", () => {
   expect(getHandoffUrlError("https://")).toBe("Add an address after https://");

@@ -21,13 +21,15 @@ const REFUSED_SCHEMES = [
   "ftp",
   "mailto",
   "tel",
+  "telprompt",
   "sms",
   "fallow",
 ];
 
-/** The scheme in lower case, or undefined if `url` has no scheme or contains white space. */
+/** The scheme in lower case, or undefined if `url` has none. "example.com:8080" is a host and port. */
 function parseScheme(url: string): string | undefined {
-  return /^([a-z][a-z0-9+.-]*):\S*$/i.exec(url)?.[1]?.toLowerCase();
+  if (/^[^:]+\.[^:]+:\d/.test(url)) return undefined;
+  return /^([a-z][a-z0-9+.-]*):/i.exec(url)?.[1]?.toLowerCase();
 }
 
 export function hasPresetScheme(url: string): boolean {
@@ -37,6 +39,7 @@ export function hasPresetScheme(url: string): boolean {
 /** The message to show for a refused `url`, or null if it is accepted. The caller trims `url`. */
 export function getHandoffUrlError(url: string): string | null {
   if (url.length > MAX_URL_LENGTH) return "This link is too long";
+  if (/\s/.test(url)) return "A link can't contain spaces. Write %20 instead.";
   const scheme = parseScheme(url);
   if (!scheme) return "Enter a link like myapp:// or https://example.com";
   if (REFUSED_SCHEMES.includes(scheme)) return `Links that start with “${scheme}:” can't be used`;

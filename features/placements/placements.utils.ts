@@ -4,6 +4,7 @@ import {
   getMonotonicInstant,
   HOUR_MS,
   type Instant,
+  truncateToMinute,
 } from "@/shared/utils/instant";
 
 import type { Placement, Tombstone } from "./placements.types";
@@ -24,4 +25,10 @@ export function createTombstone({ id, updatedAt }: Pick<Placement, "id" | "updat
 
 export function getCurrentSiteId(latestPlacement: Placement | null): string | null {
   return latestPlacement?.removedAt === null ? latestPlacement.siteId : null;
+}
+
+/** Pickers hide seconds, so a time picked in the minute of `reference` must not count as earlier. */
+export function alignPickedTime(pickedTime: Instant, reference: Instant | undefined): Instant {
+  if (reference === undefined || pickedTime >= reference) return pickedTime;
+  return truncateToMinute(pickedTime) === truncateToMinute(reference) ? reference : pickedTime;
 }

@@ -5,6 +5,8 @@ import type { PlacementErrors, PlacementInput } from "./placements.types";
 
 export const MAX_NOTE_LENGTH = 500;
 
+/** Earlier times come from a mistyped year, or from a spreadsheet's zero date of 1900. */
+const MIN_PLACED_AT: Instant = "1901-01-01T00:00:00.000Z";
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 const FUTURE_TIME_MESSAGE = "Time can't be in the future";
 
@@ -30,6 +32,7 @@ export function validatePlacement(
 
   const errors: PlacementErrors = {};
   if (!findSite(input.siteId)) errors.siteId = "Choose a site";
+  if (input.placedAt < MIN_PLACED_AT) errors.placedAt = "Check the year";
   if (exceedsFutureLimit("placedAt")) errors.placedAt = FUTURE_TIME_MESSAGE;
   if (exceedsFutureLimit("manualRemovedAt")) {
     errors.manualRemovedAt = FUTURE_TIME_MESSAGE;

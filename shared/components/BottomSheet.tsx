@@ -1,18 +1,21 @@
 import type { ReactNode } from "react";
-import { Animated, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADII, SIZES, SPACING } from "@/shared/constants/theme";
+import { RADII, SPACING } from "@/shared/constants/theme";
 import { animateToOrigin, useSlideIn } from "@/shared/hooks/use-slide-in";
 import { useTheme } from "@/shared/hooks/use-theme";
 
+import { KeyboardAvoidingArea } from "./KeyboardAvoidingArea";
 import { Scrim } from "./Scrim";
 import { ToastHost } from "./ToastHost";
 
 type Props = { onRequestClose: () => void; children: ReactNode };
 
 const HIDDEN_OFFSET = 480;
+/** More than a ScrollView needs, so that content which overflows scrolls instead. */
+const DRAG_START_DISTANCE = 20;
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 900;
 
@@ -24,6 +27,7 @@ export function BottomSheet({ onRequestClose, children }: Props): ReactNode {
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
+    .activeOffsetY(DRAG_START_DISTANCE)
     .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) onRequestClose();
@@ -35,24 +39,22 @@ export function BottomSheet({ onRequestClose, children }: Props): ReactNode {
     <GestureHandlerRootView>
       <ToastHost>
         <Scrim onPress={onRequestClose} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <Animated.View
-            role="dialog"
-            aria-modal
-            onAccessibilityEscape={onRequestClose}
-            style={[
-              styles.sheet,
-              { backgroundColor: colors.surface, marginTop, transform: [{ translateY }] },
-            ]}
-          >
-            {children}
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.dragArea}>
-                <View style={[styles.handle, { backgroundColor: colors.controlTrack }]} />
-              </View>
-            </GestureDetector>
-          </Animated.View>
-        </KeyboardAvoidingView>
+        <KeyboardAvoidingArea style={styles.container}>
+          <GestureDetector gesture={dragGesture}>
+            <Animated.View
+              role="dialog"
+              aria-modal
+              onAccessibilityEscape={onRequestClose}
+              style={[
+                styles.sheet,
+                { backgroundColor: colors.surface, marginTop, transform: [{ translateY }] },
+              ]}
+            >
+              <View style={[styles.handle, { backgroundColor: colors.controlTrack }]} />
+              {children}
+            </Animated.View>
+          </GestureDetector>
+        </KeyboardAvoidingArea>
       </ToastHost>
     </GestureHandlerRootView>
   );
@@ -62,18 +64,8 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,
-    paddingTop: SPACING.xxl,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  // Covers the handle and the heading below it, which has no controls.
-  dragArea: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    height: 2 * SIZES.touchTarget,
-    alignItems: "center",
-  },
-  handle: { width: 36, height: 5, marginTop: SPACING.md, borderRadius: RADII.pill },
+  handle: { alignSelf: "center", width: 36, height: 5, marginVertical: SPACING.md, borderRadius: RADII.pill },
 });

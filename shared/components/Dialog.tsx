@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GRADIENTS, RADII, SPACING } from "@/shared/constants/theme";
@@ -7,12 +7,15 @@ import { GRADIENTS, RADII, SPACING } from "@/shared/constants/theme";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { GradientBorder } from "./GradientBorder";
+import { KeyboardAvoidingArea } from "./KeyboardAvoidingArea";
+import { OverlayModal } from "./OverlayModal";
 import { Scrim } from "./Scrim";
 
 type Props = {
   title: string;
   message: string;
   isDestructive?: boolean;
+  isAnimated?: boolean;
   isCancelDisabled?: boolean;
   cancelLabel?: string;
   onCancel: () => void;
@@ -24,6 +27,7 @@ export function Dialog({
   title,
   message,
   isDestructive = false,
+  isAnimated = true,
   isCancelDisabled = false,
   cancelLabel = "Cancel",
   onCancel,
@@ -36,15 +40,9 @@ export function Dialog({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={requestCancel}
-    >
+    <OverlayModal animationType={isAnimated ? "fade" : "none"} onRequestClose={requestCancel}>
       <Scrim onPress={requestCancel} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container} onAccessibilityEscape={requestCancel}>
+      <KeyboardAvoidingArea style={styles.container} onAccessibilityEscape={requestCancel}>
         <GradientBorder
           gradient={isDestructive ? GRADIENTS.danger : GRADIENTS.border}
           radius={RADII.tile}
@@ -72,8 +70,8 @@ export function Dialog({
             />
           </View>
         </GradientBorder>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardAvoidingArea>
+    </OverlayModal>
   );
 }
 

@@ -10,6 +10,9 @@ import { OpacityPressable } from "./OpacityPressable";
 /** The iOS inset includes spare room above the home indicator. Android's ends at the system buttons. */
 const INSET_ADJUSTMENT = Platform.OS === "android" ? 4 : -6;
 
+/** iOS maps the role "tab" to no accessibility trait. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function IconTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const paddingBottom = Math.max(insets.bottom + INSET_ADJUSTMENT, 6);
@@ -27,7 +30,7 @@ export function IconTabBar({ state, descriptors, navigation, insets }: BottomTab
         return (
           <OpacityPressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={options?.title ?? route.name}
             aria-selected={focused}
             onPress={handlePress}

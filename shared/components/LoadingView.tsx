@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useHasElapsed } from "@/shared/hooks/use-has-elapsed";
 import { useTheme } from "@/shared/hooks/use-theme";
 
 /** Most queries finish sooner, and a spinner shown for one frame is a flicker. */
@@ -8,12 +9,7 @@ const SPINNER_DELAY_MS = 200;
 
 export function LoadingView(): ReactNode {
   const { colors } = useTheme();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={styles.container}>

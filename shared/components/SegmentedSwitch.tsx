@@ -9,7 +9,7 @@ import type { ChoiceProps } from "./choice.types";
 import { DiagonalGradient } from "./DiagonalGradient";
 import { OpacityPressable } from "./OpacityPressable";
 
-type Props<Value> = ChoiceProps<Value> & { variant?: "gradient" | "tint" };
+type Props<Value> = ChoiceProps<Value> & { variant?: "gradient" | "tint"; isFullWidth?: boolean };
 
 const VARIANTS = {
   gradient: { thumbColor: "onFill", selectedColor: "accentFill", color: "onFill", text: "label" },
@@ -22,6 +22,7 @@ export function SegmentedSwitch<Value>({
   value,
   onChange,
   variant = "tint",
+  isFullWidth = false,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   const { thumbColor, selectedColor, color, text } = VARIANTS[variant];
@@ -42,7 +43,7 @@ export function SegmentedSwitch<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isFullWidth && styles.fullWidthSegment]}
           >
             <View
               style={[
@@ -72,7 +73,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", paddingHorizontal: SPACING.xs },
   track: { position: "absolute", inset: 0, borderRadius: RADII.control },
   tintTrack: { marginVertical: 3 },
-  segment: { flexGrow: 1, flexShrink: 1, height: SIZES.touchTarget, justifyContent: "center" },
+  // On a device, growing children also make a content-sized row take all the available width.
+  fullWidthSegment: { flexGrow: 1 },
+  segment: { flexShrink: 1, height: SIZES.touchTarget, justifyContent: "center" },
   thumb: {
     height: 30,
     paddingHorizontal: SPACING.md,

@@ -3,6 +3,7 @@ import { Animated, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GRADIENTS, RADII, SHADOWS, SPACING } from "@/shared/constants/theme";
+import { useAnnouncement } from "@/shared/hooks/use-announcement";
 import { useSlideIn } from "@/shared/hooks/use-slide-in";
 
 import { AppText } from "./AppText";
@@ -25,12 +26,15 @@ const APPEARANCE_BY_KIND = {
   error: { icon: "alert-circle", color: "danger", gradient: GRADIENTS.danger },
 } as const;
 
-const HIDDEN_OFFSET = -120;
+const HIDDEN_OFFSET = -180;
+/** The toast is below the screen header, so that it covers neither Back nor the track switch. */
+const HEADER_HEIGHT = 52;
 
 export function ToastBanner({ toast: { kind, message, action }, onDismiss }: Props): ReactNode {
-  const top = Math.max(useSafeAreaInsets().top, SPACING.sm);
+  const top = Math.max(useSafeAreaInsets().top, SPACING.md) + HEADER_HEIGHT;
   const translateY = useSlideIn(HIDDEN_OFFSET);
   const { icon, color, gradient } = APPEARANCE_BY_KIND[kind];
+  useAnnouncement(message);
 
   function handleActionPress(): void {
     onDismiss();

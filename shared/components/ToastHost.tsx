@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { useRequiredContext } from "@/shared/hooks/use-required-context";
 
@@ -8,7 +8,9 @@ import { ToastBanner, type ToastContent } from "./ToastBanner";
 type Props = { children: ReactNode };
 type ShowToast = (toast: ToastContent) => void;
 
-const TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 5000;
+
+const isScreenReaderEnabled = Platform.select({ native: () => AccessibilityInfo.isScreenReaderEnabled() });
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -18,8 +20,11 @@ export function ToastHost({ children }: Props): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timeoutId = setTimeout(async () => {
+      // A screen reader needs more time to reach the action, so the toast then stays until it is dismissed.
+      if (toast.action && (await isScreenReaderEnabled?.())) return;
+      setToast((current) => (current === toast ? null : current));
+    }, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 

@@ -7,6 +7,9 @@ import { Dialog } from "./Dialog";
 
 type Props = { hasUnsavedChanges: boolean };
 
+/** iOS cannot dismiss a modal route while its dialog is closing, so the dialog also has no animation. */
+const DIALOG_DISMISS_DELAY_MS = 80;
+
 /** Asks for confirmation before a button, a gesture or Android back removes the screen. */
 export function UnsavedChangesGuard({ hasUnsavedChanges }: Props): ReactNode {
   const navigation = useNavigation();
@@ -15,16 +18,16 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: Props): ReactNode {
 
   function discardChanges(action: NavigationAction): void {
     setBlockedAction(null);
-    // iOS cannot dismiss a modal route in the same frame as the dialog that the route presents.
-    requestAnimationFrame(() => navigation.dispatch(action));
+    setTimeout(() => navigation.dispatch(action), DIALOG_DISMISS_DELAY_MS);
   }
 
   if (!blockedAction) return null;
   return (
     <Dialog
       isDestructive
+      isAnimated={false}
       title="Discard changes?"
-      message="What you entered here hasn't been saved."
+      message="What you entered isn't saved yet."
       cancelLabel="Keep editing"
       onCancel={() => setBlockedAction(null)}
     >

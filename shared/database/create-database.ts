@@ -4,10 +4,15 @@ import type { Database, SqlConnection, WriteKind } from "./database.types";
 import { migrateSchema } from "./migrate-schema";
 import { runAtomically } from "./run-atomically";
 
-const CONNECTION_PRAGMAS = "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;";
+/** The last three make every commit remove deleted text from both the database file and its log. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA wal_autocheckpoint = 1;
+  PRAGMA journal_size_limit = 0;`;
 
-/** The first checkpoint removes the old pages from the log even if VACUUM fails for lack of space. */
-const PURGE_SQL = "PRAGMA wal_checkpoint(TRUNCATE); VACUUM; PRAGMA wal_checkpoint(TRUNCATE);";
+const PURGE_SQL = "VACUUM; PRAGMA wal_checkpoint(TRUNCATE);";
 
 /** The first operation opens and migrates the database. If that fails, the next operation retries it. */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {

@@ -1,9 +1,13 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 /** Has the screen reader speak `message` whenever it changes. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (!message) return;
+    // On iOS, a simultaneous focus change interrupts an announcement that is not queued.
+    if (Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

@@ -32,20 +32,23 @@ export function useDatabaseQuery<Data>(
     if (!isEnabled) return;
     let isSubscribed = true;
 
-    async function runQuery(): Promise<void> {
-      try {
-        const result: QueryState<Data> = { status: "success", data: await database.runRead(query) };
-        // An equal result keeps its identity, so that an unrelated write renders nothing.
-        if (isSubscribed) setState((previous) => (dequal(previous, result) ? previous : result));
-      } catch (error) {
-        if (isSubscribed) setState({ status: "error", error, retryQuery: runQuery });
-      }
+    async function loadResult(): Promise<void> {
+      const result: QueryState<Data> = { status: "success", data: await database.runRead(query) };
+      // An equal result keeps its identity, so that an unrelated write renders nothing.
+      if (isSubscribed) setState((previous) => (dequal(previous, result) ? previous : result));
     }
 
-    void runQuery();
-    const unsubscribeFromForeground = subscribeToForeground(runQuery);
+    function runQuery(): void {
+      loadResult().catch((error: unknown) => {
+        if (isSubscribed) setState({ status: "error", error, retryQuery: runQuery });
+      });
+    }
+
+    runQuery();
+    // No write precedes this refresh, so the previous result remains valid if it fails.
+    const unsubscribeFromForeground = subscribeToForeground(() => loadResult().catch(() => undefined));
     const unsubscribeFromWrites = database.subscribeToWrites((kind) => {
-      if (readsMetadata || kind !== "metadata") void runQuery();
+      if (readsMetadata || kind !== "metadata") runQuery();
     });
     return () => {
       isSubscribed = false;

@@ -5,7 +5,7 @@ import { getCalendars, getLocales } from "expo-localization";
 import type { Instant } from "./instant";
 
 const DATE_STYLES = {
-  time: { timeStyle: "short" },
+  time: { hour: "numeric", minute: "2-digit" },
   date: { year: "numeric", month: "short", day: "numeric" },
   monthDay: { month: "short", day: "numeric" },
   monthYear: { year: "numeric", month: "long" },
@@ -22,6 +22,7 @@ function createFormatter(style: DateStyle): Intl.DateTimeFormat {
   const [{ uses24hourClock }] = getCalendars();
   const options: Intl.DateTimeFormatOptions = { ...DATE_STYLES[style] };
   if (uses24hourClock !== null) options.hourCycle = uses24hourClock ? "h23" : "h12";
+  if (uses24hourClock && options.hour) options.hour = "2-digit";
   return new Intl.DateTimeFormat(languageTag, options);
 }
 

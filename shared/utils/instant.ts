@@ -34,3 +34,7 @@ export function compareInstants(left: Instant, right: Instant): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+export function truncateToMinute(instant: Instant): string {
+  return instant.slice(0, "YYYY-MM-DDTHH:MM".length);
+}

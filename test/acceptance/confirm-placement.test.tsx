@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { notificationAsync } from "expo-haptics";
 
 import { SAVE_FAILED_MESSAGE } from "@/shared/constants/messages";
 
@@ -11,11 +12,16 @@ import {
   logSite,
   pickDateTime,
   pressButton,
-  pressControl,
+  pressTab,
   renderApp,
 } from "../render-app";
 import { getPastInstant, getTrackHistory, insertTestPlacement } from "../test-database";
 import { createTestServices } from "../test-services";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => undefined),
+}));
 
 let services, database;
 beforeEach(async () => {
@@ -35,7 +41,7 @@ describe("acceptance check 2: logging", () => {
   });
 
   it("adds one open row to History", async () => {
-    await pressControl("tab", "History");
+    await pressTab("History");
 
     expect(getButtonLabels(/ for \d/)).toEqual([
       expect.stringMatching(/^Left upper abdomen, Fri, Jan 8, .*on now/),
@@ -44,6 +50,10 @@ describe("acceptance check 2: logging", () => {
 
   it("colors the zone as recent", () => {
     expect(getZoneColors().abdomen_L_upper).toBe("recent");
+  });
+
+  it("gives a success haptic", () => {
+    expect(notificationAsync).toHaveBeenLastCalledWith("success");
   });
 
   it("shows a toast", () => {
@@ -89,6 +99,7 @@ it("logs a suggested site in two taps", async () => {
 
 it("saves one placement for a double tap on Confirm", async () => {
   await openConfirmSheet();
+  await advanceTime(1000);
 
   fireEvent.press(getButton("Confirm"));
   fireEvent.press(getButton("Confirm"));
@@ -114,6 +125,24 @@ it("saves a backdated time unchanged after the minute refresh", async () => {
   await pressButton("Confirm");
 
   expect(await getTrackHistory(database)).toMatchObject([{ placedAt: "2027-01-07T12:00:00.000Z" }]);
+});
+
+it("says that a backdated placement will not be current", async () => {
+  await insertTestPlacement(database);
+  await openConfirmSheet();
+
+  await pickDateTime("Placed", "2027-01-07T12:00:00.000Z");
+
+  expect(screen.getByText(/won't be your current site/)).toBeVisible();
+});
+
+it("makes a placement current when its time is picked in the minute of the latest one", async () => {
+  await insertTestPlacement(database, { placedAt: "2027-01-08T12:00:41.000Z" });
+  await renderApp(services);
+
+  await logSite("Left upper thigh", { placedAt: "2027-01-08T12:00:00.000Z" });
+
+  expect(getButton("Left upper thigh, on now")).toBeVisible();
 });
 
 it("shows the last note of the site", async () => {

@@ -11,7 +11,7 @@ import {
   logSite,
   pickDateTime,
   pressButton,
-  pressControl,
+  pressTab,
   renderApp,
 } from "../render-app";
 import { getPastInstant, insertTestPlacement } from "../test-database";
@@ -29,7 +29,7 @@ async function openFromHome() {
   await pressButton(/On for 5 hours/);
 }
 
-async function deleteOpenPlacement() {
+async function confirmDeletion() {
   await pressButton("Delete");
   await pressButton("Delete placement");
 }
@@ -37,9 +37,9 @@ async function deleteOpenPlacement() {
 describe("acceptance check 10: deleting in History", () => {
   beforeEach(async () => {
     await renderApp(services);
-    await pressControl("tab", "History");
+    await pressTab("History");
     await pressButton(/on now for 5 hours/);
-    await deleteOpenPlacement();
+    await confirmDeletion();
   });
 
   it("cancels the reminder", () => {
@@ -50,7 +50,7 @@ describe("acceptance check 10: deleting in History", () => {
   });
 
   it("returns the zone to ready", async () => {
-    await pressControl("tab", "Home");
+    await pressTab("Home");
 
     expect(getZoneColors().abdomen_L_upper).toBe("ready");
   });
@@ -58,7 +58,7 @@ describe("acceptance check 10: deleting in History", () => {
 
 it("shows the re-entered placement on Home after a delete", async () => {
   await openFromHome();
-  await deleteOpenPlacement();
+  await confirmDeletion();
 
   await logSite("Right upper thigh", { placedAt: "2027-01-07T13:00:00.000Z" });
 
@@ -82,7 +82,7 @@ describe("after Mark as removed", () => {
   it("stops the wear duration", async () => {
     jest.setSystemTime(new Date("2027-01-12T00:00:00Z"));
 
-    await pressControl("tab", "History");
+    await pressTab("History");
 
     expect(getButton(/worn for 5 hours$/)).toBeVisible();
   });
@@ -97,6 +97,33 @@ it("changes the site to a disabled one", async () => {
   await pressButton("Save");
 
   expect(await getPlacement(database, placement.id)).toMatchObject({ siteId: "flank_R_lower" });
+});
+
+it("makes the placement current again after its removal time is cleared", async () => {
+  await openFromHome();
+  for (const name of ["Mark as removed", "Save", /^No pump on right now/]) await pressButton(name);
+
+  await pressButton("Clear removal time");
+
+  expect(screen.getByText("On now · 5h")).toBeVisible();
+});
+
+it("derives the wear of the draft from the placement after its new time", async () => {
+  await insertTestPlacement(database, { placedAt: "2027-01-03T12:00:00.000Z" });
+  await openFromHome();
+
+  await pickDateTime("Placed", "2027-01-01T12:00:00.000Z");
+
+  expect(screen.getByText("Worn for 2d")).toBeVisible();
+});
+
+it("changes the note", async () => {
+  await openFromHome();
+
+  await enterText("Note", "Itchy");
+  await pressButton("Save");
+
+  expect(await getPlacement(database, placement.id)).toMatchObject({ note: "Itchy" });
 });
 
 it("changes placedAt", async () => {

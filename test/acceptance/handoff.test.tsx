@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getTrack } from "@/features/tracks/api/get-track";
 import { updateTrack } from "@/features/tracks/api/update-track";
 
-import { enterText, logSite, pressButton, pressControl, renderApp } from "../render-app";
+import { enterText, getTab, logSite, pressButton, pressControl, renderApp } from "../render-app";
 import { getTrackHistory } from "../test-database";
 import { createTestServices } from "../test-services";
 
@@ -53,7 +53,7 @@ describe("after Confirm with hand-off on", () => {
 
     it("shows the failure toast on Home", () => {
       expect(screen.getByText("Couldn't open the looping app")).toBeVisible();
-      expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+      expect(getTab("Home")).toBeSelected();
     });
   });
 });

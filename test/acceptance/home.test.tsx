@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { reloadAppAsync } from "expo";
+import { getCalendars } from "expo-localization";
 
 import { updateTrack } from "@/features/tracks/api/update-track";
 
@@ -14,6 +16,8 @@ import {
 } from "../render-app";
 import { getPastInstant, insertTestPlacement } from "../test-database";
 import { createTestServices } from "../test-services";
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 
 let services, database;
 beforeEach(async () => {
@@ -168,6 +172,16 @@ it("refreshes the card on return to the foreground", async () => {
   await returnToForeground();
 
   expect(screen.getByText("On for 1 day, 2 hours")).toBeVisible();
+});
+
+it("reloads on foreground only after the time zone has changed", async () => {
+  await renderApp(services);
+  await returnToForeground();
+
+  getCalendars.mockReturnValue([{ uses24hourClock: false, timeZone: "Asia/Tokyo" }]);
+  await returnToForeground();
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 it("enables a track from the state with both tracks disabled", async () => {

@@ -1,10 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 
 import { getPreferences } from "@/features/preferences/api/get-preferences";
 import { getTrack } from "@/features/tracks/api/get-track";
 
-import { getButton, getZoneColors, pressButton, pressControl, renderApp } from "../render-app";
+import { getButton, getZoneColors, pressButton, pressControl, pressTab, renderApp } from "../render-app";
 import { createFreshInstallServices } from "../test-services";
 
 const ROUTE_URLS = readdirSync("app", { recursive: true })
@@ -41,7 +41,7 @@ describe("acceptance check 1: empty start", () => {
   });
 
   it("shows an empty History", async () => {
-    await pressControl("tab", "History");
+    await pressTab("History");
 
     expect(screen.getByText("No pump history yet")).toBeVisible();
   });
@@ -76,6 +76,12 @@ describe("after the notice", () => {
 
     expect(screen.getByRole("radio", { name: "CGM" })).toBeChecked();
     expect(screen.queryByRole("radio", { name: "Pump" })).toBeNull();
+  });
+
+  it("ignores the second tap of a double tap that reaches the next step", async () => {
+    await userEvent.press(getButton("Continue"));
+
+    expect(screen.getByText("What do you wear?")).toBeVisible();
   });
 
   it("keeps an answer after Back", async () => {

@@ -4,6 +4,7 @@ import { getFireTimes } from "../fake-notification-scheduler";
 import {
   advanceTime,
   getButton,
+  getTab,
   logSite,
   pressButton,
   pressControl,
@@ -78,14 +79,26 @@ it("shows the reminder time on Confirm Placement", async () => {
   expect(screen.getByText("We'll remind you Monday at 11:30 AM")).toBeVisible();
 });
 
-it("keeps the placement when the scheduler throws", async () => {
-  jest.spyOn(scheduler, "getScheduledNotifications").mockRejectedValue(new Error("Scheduler failed"));
-  await renderApp(services);
+it("schedules the evening reminder for a change due at 03:00", async () => {
+  await insertTestPlacement(services.database, { placedAt: "2027-01-08T08:00:00.000Z" });
+  await renderApp(services, "/settings/pump");
 
-  await logSite("Left upper abdomen");
+  await pressControl("switch", "Evening heads-up");
 
-  expect(await getTrackHistory(services.database)).toHaveLength(1);
+  expect(getFireTimes(scheduler)).toEqual(["2027-01-11T00:00:00.000Z", "2027-01-11T06:00:00.000Z"]);
 });
+
+it.each(["getScheduledNotifications", "scheduleNotification"])(
+  "keeps the placement when %s throws",
+  async (methodName) => {
+    jest.spyOn(scheduler, methodName).mockRejectedValue(new Error("Scheduler failed"));
+    await renderApp(services);
+
+    await logSite("Left upper abdomen");
+
+    expect(await getTrackHistory(services.database)).toHaveLength(1);
+  },
+);
 
 describe("at hour 50 of a pump placement", () => {
   beforeEach(() => insertTestPlacement(services.database, { placedAt: getPastInstant({ hours: 50 }) }));
@@ -117,12 +130,17 @@ describe("at hour 50 of a pump placement", () => {
   });
 
   it.each([
-    ["switch", "I wear a pump", []],
-    ["switch", "Remind me to change", []],
-    ["radio", "7 days", ["2027-01-13T14:30:00.000Z"]],
-    ["button", "Increase lead time", ["2027-01-09T13:30:00.000Z"]],
-    ["switch", "Remind me again if overdue", ["2027-01-09T14:30:00.000Z", "2027-01-09T18:30:00.000Z"]],
-  ])("reconciles after a press on the %s '%s'", async (role, name, expected) => {
+    ["cancels the reminder when the track is disabled", "switch", "I wear a pump", []],
+    ["cancels the reminder when it is switched off", "switch", "Remind me to change", []],
+    ["moves the reminder with the wear length", "radio", "7 days", ["2027-01-13T14:30:00.000Z"]],
+    ["moves the reminder with the lead time", "button", "Increase lead time", ["2027-01-09T13:30:00.000Z"]],
+    [
+      "adds the overdue reminder",
+      "switch",
+      "Remind me again if overdue",
+      ["2027-01-09T14:30:00.000Z", "2027-01-09T18:30:00.000Z"],
+    ],
+  ])("%s", async (_title, role, name, expected) => {
     await renderApp(services, "/settings/pump");
 
     await pressControl(role, name);
@@ -133,7 +151,7 @@ describe("at hour 50 of a pump placement", () => {
 
 describe("a tap on a CGM reminder", () => {
   function expectHomeOnCgmTrack() {
-    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+    expect(getTab("Home")).toBeSelected();
     expect(screen.getByRole("radio", { name: "CGM" })).toBeChecked();
   }
 

@@ -12,7 +12,7 @@ beforeEach(async () => {
 it("pauses a site from Confirm Placement", async () => {
   await renderApp(services);
 
-  for (const name of [/^Left upper abdomen,/, "Pause this site", "Pause for 2 weeks", "Cancel"]) {
+  for (const name of [/^Left upper abdomen,/, "Pause this site", "2 weeks", "Cancel"]) {
     await pressButton(name);
   }
 
@@ -22,7 +22,7 @@ it("pauses a site from Confirm Placement", async () => {
 it("pauses a site from the checklist", async () => {
   await renderApp(services);
 
-  for (const name of ["Edit areas", "Pause Left upper abdomen", "Pause for 4 weeks", "Back"]) {
+  for (const name of ["Edit areas", "Pause Left upper abdomen", "4 weeks", "Back"]) {
     await pressButton(name);
   }
 

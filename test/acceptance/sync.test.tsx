@@ -10,6 +10,7 @@ import {
   logSite,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   returnToForeground,
 } from "../render-app";
@@ -33,7 +34,7 @@ describe("acceptance check 11: no iCloud account", () => {
   });
 
   it("shows the status Off", async () => {
-    await pressControl("tab", "Settings");
+    await pressTab("Settings");
 
     expect(getButton("iCloud sync, Off – no iCloud account")).toBeVisible();
   });

@@ -32,13 +32,21 @@ it("disables the stepper at the end of its range", async () => {
   expect(getButton("Increase wear length")).toBeDisabled();
 });
 
-it.each([
-  ["the end of a drag", "rNCSliderSlidingComplete"],
-  ["a screen reader adjustment", "rNCSliderValueChange"],
-])("saves the slider value on %s", async (_description, eventName) => {
+it("saves a slider adjustment by a screen reader", async () => {
   await renderApp(services, "/settings/pump");
+  const slider = screen.getByRole("adjustable", { name: "Rest window", value: { text: "14 days" } });
 
-  fireEvent(screen.getByLabelText("Rest window"), eventName, { nativeEvent: { value: 30 } });
+  fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+  await advanceTime();
+
+  expect(await getTrack(database, "pump")).toMatchObject({ restDays: 15 });
+});
+
+it("saves the slider value at the end of a drag", async () => {
+  await renderApp(services, "/settings/pump");
+  const slider = screen.getByTestId("Rest window slider", { includeHiddenElements: true });
+
+  fireEvent(slider, "rNCSliderSlidingComplete", { nativeEvent: { value: 30 } });
   await advanceTime();
 
   expect(await getTrack(database, "pump")).toMatchObject({ restDays: 30 });

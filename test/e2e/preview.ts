@@ -12,8 +12,8 @@ export class Preview {
     readonly pressDurationMs = 0,
   ) {}
 
-  async open() {
-    await this.page.goto("/");
+  async open(url = "/") {
+    await this.page.goto(url);
     await this.page.getByRole("heading").first().waitFor();
   }
 
@@ -27,6 +27,11 @@ export class Preview {
 
   runControl(label) {
     return this.page.evaluate((controlLabel) => globalThis.runControl(controlLabel), label);
+  }
+
+  /** Waits for pending writes, and then for the queries that they start. */
+  waitForDatabase() {
+    return this.page.evaluate(() => globalThis.waitForDatabase().then(globalThis.waitForDatabase));
   }
 
   async setSafeAreaInsets(insets) {

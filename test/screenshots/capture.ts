@@ -25,6 +25,7 @@ function defineForVariants(variants, title, runScenario) {
         await page.clock.setSystemTime("2027-01-08T13:30:00-05:00");
         await preview.setSafeAreaInsets(insets);
         await runScenario(preview, async (screenName) => {
+          await preview.waitForDatabase();
           await page.waitForTimeout(ANIMATION_DURATION_MS);
           await page.screenshot({ path: `artifacts/screenshots/${name}/${screenName}.png` });
         });

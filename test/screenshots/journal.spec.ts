@@ -93,18 +93,18 @@ defineMainScenario("history", async (preview, captureScreen) => {
 
 defineScenario("errors", async (preview, captureScreen) => {
   await preview.openWithJournal("Six months");
-  await preview.page.goto("/placement/unknown");
+  await preview.open("/placement/unknown");
   await captureScreen("error-placement-not-found");
-  await preview.page.goto("/placement/new?trackId=pump&siteId=unknown");
+  await preview.open("/placement/new?trackId=pump&siteId=unknown");
   await preview.getText("Site not found").waitFor();
   await captureScreen("error-site-not-found");
-  await preview.page.goto("/unknown");
+  await preview.open("/unknown");
   await captureScreen("error-page-not-found");
   await preview.pressButton("Go to Home");
   await preview.runControl("Placements unreadable");
-  await preview.runControl("Granted");
+  await preview.pressTab("History");
   await captureScreen("error-query");
   await preview.runControl("Settings unreadable");
-  await preview.runControl("Granted");
+  await preview.runControl("Empty");
   await captureScreen("error-database");
 });

@@ -29,7 +29,7 @@ defineMainScenario("settings", async (preview, captureScreen) => {
   await preview.pressControl("checkbox", "Right upper abdomen");
   await preview.pressButton("Pause Left lower abdomen");
   await captureScreen("pause-dialog");
-  await preview.pressButton("Pause for 2 weeks");
+  await preview.pressButton("2 weeks");
   await captureScreen("areas");
 });
 
@@ -37,7 +37,7 @@ defineScenario("areas and pauses", async (preview, captureScreen) => {
   await preview.openWithJournal("Six months");
   await preview.pressButton(/^Right upper thigh,/);
   await preview.pressButton("Pause this site");
-  await preview.pressButton("Pause for 1 week");
+  await preview.pressButton("1 week");
   await captureScreen("confirm-paused");
   await preview.pressButton("Cancel");
   await captureScreen("home-paused");
@@ -67,6 +67,7 @@ defineScenario("hand-off", async (preview, captureScreen) => {
   await openSettings(preview);
   await preview.pressButton(/^Pump,/);
   await preview.pressControl("switch", "Offer to open my looping app");
+  await captureScreen("track-settings-handoff");
   await preview.pressTab("Home");
   await preview.pressButton(/^Suggestion 1/);
   await preview.pressButton("Confirm");

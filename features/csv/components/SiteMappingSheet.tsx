@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 
 import { useBodyFigure } from "@/features/preferences/components/PreferencesProvider";
 import { SitePickerMap } from "@/features/sites/components/SitePickerMap";
@@ -7,6 +7,7 @@ import type { Site } from "@/features/sites/sites.types";
 import { ActionButton } from "@/shared/components/ActionButton";
 import { AppText } from "@/shared/components/AppText";
 import { BottomSheet } from "@/shared/components/BottomSheet";
+import { OverlayModal } from "@/shared/components/OverlayModal";
 import { ScreenContent } from "@/shared/components/ScreenContent";
 import { ScreenFooter } from "@/shared/components/ScreenFooter";
 
@@ -20,13 +21,7 @@ type Props = {
 export function SiteMappingSheet({ siteName, value, onChange, onClose }: Props): ReactNode {
   const figure = useBodyFigure();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <OverlayModal onRequestClose={onClose}>
       <BottomSheet onRequestClose={onClose}>
         <ScreenContent>
           <View>
@@ -46,6 +41,6 @@ export function SiteMappingSheet({ siteName, value, onChange, onClose }: Props):
           <ActionButton variant="secondary" label="Cancel" onPress={onClose} />
         </ScreenFooter>
       </BottomSheet>
-    </Modal>
+    </OverlayModal>
   );
 }

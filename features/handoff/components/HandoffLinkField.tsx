@@ -45,6 +45,7 @@ export function HandoffLinkField({ url, onChange }: Props): ReactNode {
   return (
     <View style={styles.field}>
       <SegmentedSwitch
+        isFullWidth
         label="Looping app"
         options={OPTIONS}
         value={customLink ? OTHER_LINK : url}
@@ -52,6 +53,7 @@ export function HandoffLinkField({ url, onChange }: Props): ReactNode {
       />
       {customLink && (
         <TextField
+          isLabelVisible
           label="Link to open"
           placeholder="myapp://"
           inputMode="url"

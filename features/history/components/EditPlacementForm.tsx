@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { deletePlacement } from "@/features/placements/api/delete-placement";
 import { updatePlacement } from "@/features/placements/api/update-placement";
 import { NoteField } from "@/features/placements/components/NoteField";
 import { TimeField } from "@/features/placements/components/TimeField";
-import type { Placement, PlacementInput } from "@/features/placements/placements.types";
+import type { Placement } from "@/features/placements/placements.types";
 import { hasErrors, validatePlacement } from "@/features/placements/placements.validation";
 import { getSite } from "@/features/sites/catalogue";
 import { ActionButton } from "@/shared/components/ActionButton";
@@ -15,11 +16,12 @@ import { Divider } from "@/shared/components/Divider";
 import { InlineError } from "@/shared/components/InlineError";
 import { ScreenContent } from "@/shared/components/ScreenContent";
 import { ScreenFooter } from "@/shared/components/ScreenFooter";
+import { useToast } from "@/shared/components/ToastHost";
 import { UnsavedChangesGuard } from "@/shared/components/UnsavedChangesGuard";
 import { SAVE_FAILED_MESSAGE } from "@/shared/constants/messages";
 import { useCloseScreen } from "@/shared/hooks/use-close-screen";
 import { useNow } from "@/shared/hooks/use-now";
-import { useScrollToEndOnKeyboard } from "@/shared/hooks/use-scroll-to-end-on-keyboard";
+import { useScrollToField } from "@/shared/hooks/use-scroll-to-field";
 import { useSubmit } from "@/shared/hooks/use-submit";
 import { useServices } from "@/shared/services/services-context";
 import { formatRelativeDayAndTime } from "@/shared/utils/date-format";
@@ -27,6 +29,7 @@ import { hasChangedValues } from "@/shared/utils/has-changed-values";
 
 import { RemovalField } from "./RemovalField";
 import { SiteField } from "./SiteField";
+import { usePlacementDraft } from "../hooks/use-placement-draft";
 
 type Props = { placement: Placement };
 
@@ -34,29 +37,30 @@ export function EditPlacementForm({ placement }: Props): ReactNode {
   const { database } = useServices();
   const now = useNow();
   const closeScreen = useCloseScreen();
-  const scrollViewRef = useScrollToEndOnKeyboard();
-  const [changes, setChanges] = useState<Partial<PlacementInput>>({});
+  const { scrollViewRef, handleFieldLayout } = useScrollToField();
+  const showToast = useToast();
+  const { draft, changes, applyChange } = usePlacementDraft(placement);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-  const draft = { ...placement, ...changes };
   const errors = validatePlacement(draft, now, placement);
   const isDirty = hasChangedValues(placement, changes);
 
-  const update = useSubmit(() => updatePlacement(database, placement.id, changes).then(closeScreen));
-  const deletion = useSubmit(() => deletePlacement(database, placement.id).then(closeScreen));
-
-  function applyChange(change: Partial<PlacementInput>): void {
-    setChanges((previous) => ({ ...previous, ...change }));
+  async function closeAfterWrite(write: Promise<void>, message: string): Promise<void> {
+    await write;
+    closeScreen();
+    showToast({ kind: "success", message });
   }
+
+  const update = useSubmit(() =>
+    closeAfterWrite(updatePlacement(database, placement.id, changes), "Changes saved"),
+  );
+  const deletion = useSubmit(() =>
+    closeAfterWrite(deletePlacement(database, placement.id), "Placement deleted"),
+  );
 
   return (
     <>
       <ScreenContent ref={scrollViewRef}>
-        <SiteField
-          placement={placement}
-          value={draft.siteId}
-          now={now}
-          onChange={(siteId) => applyChange({ siteId })}
-        />
+        <SiteField draft={draft} now={now} onChange={(siteId) => applyChange({ siteId })} />
         <Card>
           <TimeField
             label="Placed"
@@ -71,12 +75,14 @@ export function EditPlacementForm({ placement }: Props): ReactNode {
             onChange={(manualRemovedAt) => applyChange({ manualRemovedAt })}
           />
         </Card>
-        <NoteField
-          value={draft.note}
-          error={errors.note}
-          minHeight={150}
-          onChange={(note) => applyChange({ note })}
-        />
+        <View onLayout={handleFieldLayout}>
+          <NoteField
+            value={draft.note}
+            error={errors.note}
+            minHeight={150}
+            onChange={(note) => applyChange({ note })}
+          />
+        </View>
       </ScreenContent>
       <ScreenFooter>
         {update.hasFailed && <InlineError message={SAVE_FAILED_MESSAGE} />}

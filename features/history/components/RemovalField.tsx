@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { TimeField } from "@/features/placements/components/TimeField";
 import type { Placement } from "@/features/placements/placements.types";
+import { alignPickedTime } from "@/features/placements/placements.utils";
 import { AppText } from "@/shared/components/AppText";
 import { SpacedRow } from "@/shared/components/SpacedRow";
 import { TextButton } from "@/shared/components/TextButton";
 import { SPACING } from "@/shared/constants/theme";
 import { getCurrentInstant, type Instant } from "@/shared/utils/instant";
 
-/** `draft.removedAt` is the stored value; the other fields include unsaved changes. */
 type Props = {
   draft: Placement;
   error: string | undefined;
@@ -20,7 +20,12 @@ export function RemovalField({ draft, error, onChange }: Props): ReactNode {
   if (draft.manualRemovedAt !== null) {
     return (
       <View>
-        <TimeField label="Removed" value={draft.manualRemovedAt} error={error} onChange={onChange} />
+        <TimeField
+          label="Removed"
+          value={draft.manualRemovedAt}
+          error={error}
+          onChange={(pickedTime) => onChange(alignPickedTime(pickedTime, draft.placedAt))}
+        />
         <TextButton label="Clear removal time" onPress={() => onChange(null)} style={styles.clearButton} />
       </View>
     );

@@ -16,20 +16,20 @@ import { SPACING } from "@/shared/constants/theme";
 import type { Instant } from "@/shared/utils/instant";
 import { formatShortDuration } from "@/shared/utils/text-format";
 
-type Props = { placement: Placement; value: string; now: Instant; onChange: (siteId: string) => void };
+type Props = { draft: Placement; now: Instant; onChange: (siteId: string) => void };
 
-export function SiteField({ placement, value, now, onChange }: Props): ReactNode {
+export function SiteField({ draft, now, onChange }: Props): ReactNode {
   const figure = useBodyFigure();
   const [isMapOpen, setIsMapOpen] = useState(false);
-  const site = getSite(value);
-  const wearDuration = formatShortDuration(getWearMs(placement, now));
-  const wearLabel = placement.removedAt === null ? `On now · ${wearDuration}` : `Worn for ${wearDuration}`;
+  const site = getSite(draft.siteId);
+  const wearDuration = formatShortDuration(getWearMs(draft, now));
+  const wearLabel = draft.removedAt === null ? `On now · ${wearDuration}` : `Worn for ${wearDuration}`;
 
   return (
     <Card style={styles.card}>
       <SiteSummary
         site={site}
-        overline={`${TRACK_LABELS[placement.trackId]} site`}
+        overline={`${TRACK_LABELS[draft.trackId]} site`}
         badge={<Badge label={wearLabel} />}
       />
       <View>

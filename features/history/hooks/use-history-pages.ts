@@ -1,5 +1,5 @@
 import { dequal } from "dequal";
-import { useIsFocused } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
 import { useCallback, useRef, useState } from "react";
 
 import { useToast } from "@/shared/components/ToastHost";
@@ -18,7 +18,10 @@ const PAGE_SIZE = 30;
 export function useHistoryPages(filter: HistoryFilter): HistoryPages {
   const { database } = useServices();
   const showToast = useToast();
-  const [appended, setAppended] = useState<{ firstPage: HistoryPage; allPages: HistoryPage } | null>(null);
+  const [appendedPages, setAppendedPages] = useState<{
+    firstPage: HistoryPage;
+    allPages: HistoryPage;
+  } | null>(null);
 
   // A refresh reloads as many rows as were loaded, which keeps the scroll position.
   const loadedRange = useRef({ filter, rowCount: PAGE_SIZE });
@@ -29,11 +32,13 @@ export function useHistoryPages(filter: HistoryFilter): HistoryPages {
     },
     [filter],
   );
-  const query = useDatabaseQuery(getFirstPage, { isEnabled: useIsFocused() });
+  // Also true under Edit Placement, so that the list is up to date when that screen closes.
+  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === "history");
+  const query = useDatabaseQuery(getFirstPage, { isEnabled: isSelectedTab });
   if (query.status !== "success") return { query };
 
   const firstPage = query.data;
-  const allPages = appended?.firstPage === firstPage ? appended.allPages : firstPage;
+  const allPages = appendedPages?.firstPage === firstPage ? appendedPages.allPages : firstPage;
 
   async function loadNextPage(): Promise<void> {
     if (!allPages.hasMore) return;
@@ -42,7 +47,7 @@ export function useHistoryPages(filter: HistoryFilter): HistoryPages {
       const nextPage = await database.runRead((reader) => getHistoryPage(reader, allPages.filter, request));
       const items = [...allPages.items, ...nextPage.items];
       loadedRange.current = { filter: allPages.filter, rowCount: items.length };
-      setAppended({ firstPage, allPages: { ...nextPage, items } });
+      setAppendedPages({ firstPage, allPages: { ...nextPage, items } });
     } catch {
       showToast({
         kind: "error",

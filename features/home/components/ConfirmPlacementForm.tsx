@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { createPlacement } from "@/features/placements/api/create-placement";
 import { NoteField } from "@/features/placements/components/NoteField";
 import { TimeField } from "@/features/placements/components/TimeField";
 import type { StoredPlacement } from "@/features/placements/placements.types";
+import { alignPickedTime } from "@/features/placements/placements.utils";
 import { hasErrors, validatePlacement } from "@/features/placements/placements.validation";
 import { ReminderPreview } from "@/features/reminders/components/ReminderPreview";
 import { useRotationSnapshot } from "@/features/rotation/components/RotationProvider";
@@ -24,7 +25,7 @@ import { UnsavedChangesGuard } from "@/shared/components/UnsavedChangesGuard";
 import { SAVE_FAILED_MESSAGE } from "@/shared/constants/messages";
 import { SPACING } from "@/shared/constants/theme";
 import { useNow } from "@/shared/hooks/use-now";
-import { useScrollToEndOnKeyboard } from "@/shared/hooks/use-scroll-to-end-on-keyboard";
+import { useScrollToField } from "@/shared/hooks/use-scroll-to-field";
 import { useSubmit } from "@/shared/hooks/use-submit";
 import { useServices } from "@/shared/services/services-context";
 import { getCurrentInstant, type Instant } from "@/shared/utils/instant";
@@ -44,7 +45,7 @@ const BACKDATED_MESSAGE =
 export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props): ReactNode {
   const { database } = useServices();
   const now = useNow();
-  const scrollViewRef = useScrollToEndOnKeyboard();
+  const { scrollViewRef, handleFieldLayout } = useScrollToField();
   const query = useRotationSnapshot(track.id);
   // Null means the moment of pressing Confirm.
   const [pickedTime, setPickedTime] = useState<Instant | null>(null);
@@ -64,12 +65,19 @@ export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props):
           <ScreenContent ref={scrollViewRef} style={styles.content}>
             <SiteContextSummary site={site} snapshot={snapshot} now={now} />
             <Divider />
-            <TimeField label="Placed" value={placedAt} error={errors.placedAt} onChange={setPickedTime} />
-            <NoteField value={note} error={errors.note} minHeight={54} onChange={setNote} />
+            <TimeField
+              label="Placed"
+              value={placedAt}
+              error={errors.placedAt}
+              onChange={(time) => setPickedTime(alignPickedTime(time, snapshot.latestPlacement?.placedAt))}
+            />
+            <View onLayout={handleFieldLayout}>
+              <NoteField value={note} error={errors.note} minHeight={54} onChange={setNote} />
+            </View>
             {snapshot.latestPlacement && placedAt < snapshot.latestPlacement.placedAt ? (
               <InlineMessage icon="time-outline" message={BACKDATED_MESSAGE} />
             ) : (
-              <ReminderPreview track={track} placedAt={placedAt} now={now} />
+              !errors.placedAt && <ReminderPreview track={track} placedAt={placedAt} now={now} />
             )}
             <SitePauseLink site={site} pausedUntil={getPauseEnd(snapshot.pauses, site.id, now)} />
           </ScreenContent>

@@ -8,6 +8,7 @@ import { deletePlacement } from "@/features/placements/api/delete-placement";
 import type { StoredPlacement } from "@/features/placements/placements.types";
 import { findSite } from "@/features/sites/catalogue";
 import type { Site } from "@/features/sites/sites.types";
+import { useTrackSelection } from "@/features/tracks/components/TrackSelectionProvider";
 import { useTracks } from "@/features/tracks/components/TracksProvider";
 import type { Track } from "@/features/tracks/tracks.types";
 import { isTrackId } from "@/features/tracks/tracks.utils";
@@ -27,7 +28,7 @@ export function ConfirmPlacementScreen(): ReactNode {
   const closeScreen = useCloseScreen();
   const site = findSite(siteId);
 
-  if (site && isTrackId(trackId)) {
+  if (site && isTrackId(trackId) && tracks[trackId].enabled) {
     return <ConfirmSheet key={`${trackId}/${site.id}`} track={tracks[trackId]} site={site} />;
   }
   return (
@@ -42,6 +43,7 @@ function ConfirmSheet({ track, site }: { track: Track; site: Site }): ReactNode 
   const closeScreen = useCloseScreen();
   const showToast = useToast();
   const saveChange = useAutoSave();
+  const { selectTrack } = useTrackSelection();
   const [isHandoffOffered, setIsHandoffOffered] = useState(false);
 
   // The native modal covers the root toast, so the toast is shown when the sheet unmounts.
@@ -52,7 +54,15 @@ function ConfirmSheet({ track, site }: { track: Track; site: Site }): ReactNode 
     };
   }, [showToast]);
 
+  function undoPlacement(placement: StoredPlacement): Promise<void> {
+    return saveChange(async (database) => {
+      await deletePlacement(database, placement.id);
+      showToast({ kind: "info", message: "Placement undone" });
+    });
+  }
+
   function handleSaved(placement: StoredPlacement): void {
+    selectTrack(track.id);
     // Haptics are optional: a device without them must not report a failed save.
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => undefined);
     deferredToast.current = {
@@ -60,7 +70,7 @@ function ConfirmSheet({ track, site }: { track: Track; site: Site }): ReactNode 
       message: `${site.label} logged`,
       action: {
         label: "Undo",
-        onPress: () => saveChange((database) => deletePlacement(database, placement.id)),
+        onPress: () => undoPlacement(placement),
       },
     };
     if (track.handoffOn) setIsHandoffOffered(true);

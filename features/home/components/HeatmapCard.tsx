@@ -30,12 +30,12 @@ type ViewOverride = { view: BodyView; placementId: string | undefined };
 export function HeatmapCard({ snapshot, suggestions, now, onPressSite }: Props): ReactNode {
   const { colors } = useTheme();
   const figure = useBodyFigure();
-  const [override, setOverride] = useState<ViewOverride | null>(null);
+  const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
   const { track, latestPlacement, otherTrackSiteId } = snapshot;
   const otherTrackId = getOtherTrackId(track.id);
   const placementId = latestPlacement?.id;
   const defaultView = findSite(latestPlacement?.siteId)?.view ?? "front";
-  const view = override && override.placementId === placementId ? override.view : defaultView;
+  const view = viewOverride && viewOverride.placementId === placementId ? viewOverride.view : defaultView;
 
   function getZoneAppearance(site: Site): ZoneAppearance {
     const status = getSiteStatus(snapshot, site, now);
@@ -64,7 +64,7 @@ export function HeatmapCard({ snapshot, suggestions, now, onPressSite }: Props):
         view={view}
         accessory={outlineKey}
         getZoneAppearance={getZoneAppearance}
-        onChangeView={(selectedView) => setOverride({ view: selectedView, placementId })}
+        onChangeView={(selectedView) => setViewOverride({ view: selectedView, placementId })}
         onPressSite={onPressSite}
       />
       <HeatmapLegend restDays={track.restDays} />

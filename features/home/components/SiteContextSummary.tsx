@@ -36,10 +36,15 @@ export function SiteContextSummary({ site, snapshot, now }: Props): ReactNode {
   );
 }
 
-function LastUseBadge({ status: { isCurrent, band, elapsedDays } }: { status: SiteStatus }): ReactNode {
+function LastUseBadge({
+  status: { isCurrent, band, elapsedDays, pausedUntil },
+}: {
+  status: SiteStatus;
+}): ReactNode {
   if (isCurrent) return <Badge label="On now" />;
   const prefix = elapsedDays === null ? "" : "last used ";
-  const label = `${BAND_LABELS[band]} · ${prefix}${formatLastUse(elapsedDays)}`;
+  const label = `${pausedUntil ? "Paused" : BAND_LABELS[band]} · ${prefix}${formatLastUse(elapsedDays)}`;
+  if (pausedUntil) return <Badge label={label} color="warning" backgroundColor="warningTint" />;
   if (band === "ready") return <Badge label={label} />;
   return <Badge label={label} color="onZone" backgroundColor={band} />;
 }

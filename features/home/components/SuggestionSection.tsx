@@ -52,5 +52,5 @@ export function SuggestionSection({ track, suggestions, onPressSite }: Props): R
 
 const styles = StyleSheet.create({
   // The negative margin keeps the row 10 pt high in the layout while its button stays 44 pt high.
-  header: { marginVertical: -17, marginHorizontal: SPACING.xs },
+  header: { zIndex: 1, pointerEvents: "box-none", marginVertical: -17, marginHorizontal: SPACING.xs },
 });

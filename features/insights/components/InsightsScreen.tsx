@@ -38,7 +38,13 @@ function TrackInsights({ trackId }: { trackId: TrackId }): ReactNode {
   return (
     <>
       <View style={styles.rangeSwitch}>
-        <SegmentedSwitch label="Period" options={RANGE_OPTIONS} value={range} onChange={setRange} />
+        <SegmentedSwitch
+          isFullWidth
+          label="Period"
+          options={RANGE_OPTIONS}
+          value={range}
+          onChange={setRange}
+        />
       </View>
       <QueryBoundary query={query}>
         {(insights) => (

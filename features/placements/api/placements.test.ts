@@ -40,6 +40,7 @@ describe("createPlacement", () => {
 
   it.each([
     ["placedAt", "2027-01-08T18:35:00.001Z"],
+    ["placedAt", "0026-01-08T12:00:00.000Z"],
     ["siteId", "forehead"],
     ["note", "a".repeat(501)],
   ])("rejects an invalid %s", async (field, value) => {

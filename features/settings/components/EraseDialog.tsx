@@ -6,6 +6,7 @@ import { ActionButton } from "@/shared/components/ActionButton";
 import { Dialog } from "@/shared/components/Dialog";
 import { InlineError } from "@/shared/components/InlineError";
 import { TextField } from "@/shared/components/TextField";
+import { useToast } from "@/shared/components/ToastHost";
 import { useSubmit } from "@/shared/hooks/use-submit";
 import { useServices } from "@/shared/services/services-context";
 
@@ -22,7 +23,11 @@ export function EraseDialog({ onCancel }: Props): ReactNode {
   const syncController = useSyncController();
   const syncQuery = useSyncOverview();
   const [typedText, setTypedText] = useState("");
-  const { isSubmitted, hasFailed, submitForm } = useSubmit(() => eraseAllData(services, syncController));
+  const showToast = useToast();
+  const { isSubmitted, hasFailed, submitForm } = useSubmit(async () => {
+    await eraseAllData(services, syncController);
+    showToast({ kind: "success", message: "Erased from this phone" });
+  });
   const scope = syncQuery.status === "success" ? describeEraseScope(syncQuery.data) : "";
 
   return (
@@ -34,8 +39,8 @@ export function EraseDialog({ onCancel }: Props): ReactNode {
       onCancel={onCancel}
     >
       <TextField
+        isLabelVisible
         label={FIELD_LABEL}
-        placeholder={FIELD_LABEL}
         autoCapitalize="characters"
         autoCorrect={false}
         value={typedText}

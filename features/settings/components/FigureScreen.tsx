@@ -18,7 +18,7 @@ export function FigureScreen(): ReactNode {
           value={bodyFigureId}
           onChange={(figureId) => saveChange((database) => setBodyFigure(database, figureId))}
         />
-        <Footnote text="Every figure has the same sites, so your history stays as it is." />
+        <Footnote text="Changing your figure doesn't affect your history." />
       </ScreenContent>
     </StackScreen>
   );

@@ -10,6 +10,7 @@ import {
   OVERDUE_DELAY_HOURS,
 } from "@/features/reminders/reminders.utils";
 import { LEAD_HOURS_RANGE } from "@/features/tracks/tracks.schema";
+import { InlineError } from "@/shared/components/InlineError";
 import { RowGroup } from "@/shared/components/RowGroup";
 import { SwitchRow } from "@/shared/components/SwitchRow";
 import { RADII, SIZES, SPACING } from "@/shared/constants/theme";
@@ -47,7 +48,11 @@ export function ReminderSettings({ track, changeTrack }: TrackEditor): ReactNode
           value={track.reminderLeadHours}
           formatValue={formatLeadHours}
           onChange={(reminderLeadHours) => changeTrack({ reminderLeadHours })}
-        />
+        >
+          {track.reminderLeadHours >= track.wearHours && (
+            <InlineError message="Choose less than the wear length to get this reminder" />
+          )}
+        </SliderRow>
       )}
       {track.reminderOn && (
         <SwitchRow

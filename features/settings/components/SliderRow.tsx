@@ -8,7 +8,7 @@ import { OpacityPressable } from "@/shared/components/OpacityPressable";
 import { SpacedRow } from "@/shared/components/SpacedRow";
 import { SIZES, SPACING } from "@/shared/constants/theme";
 import { useTheme } from "@/shared/hooks/use-theme";
-import type { NumberRange } from "@/shared/utils/clamp-number";
+import { clampNumber, type NumberRange } from "@/shared/utils/clamp-number";
 
 type Props = {
   label: string;
@@ -27,7 +27,7 @@ export function SliderRow({ label, range, value, formatValue, onChange, children
 
   function handleSliderChange(sliderValue: number): void {
     if (draggedValue !== null) setDraggedValue(sliderValue);
-    // A screen reader changes the value without sliding events.
+    // A hardware keyboard changes the value without sliding events.
     else if (sliderValue !== value) onChange(sliderValue);
   }
 
@@ -37,8 +37,9 @@ export function SliderRow({ label, range, value, formatValue, onChange, children
   }
 
   function stepValue(delta: number): void {
-    onChange(value + delta);
-    AccessibilityInfo.announceForAccessibility(formatValue(value + delta));
+    const nextValue = clampNumber(value + delta, range);
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
   }
 
   return (
@@ -59,20 +60,35 @@ export function SliderRow({ label, range, value, formatValue, onChange, children
         >
           <IconDisc icon="remove" size={34} />
         </OpacityPressable>
-        <Slider
-          accessibilityLabel={label}
-          minimumValue={range.min}
-          maximumValue={range.max}
-          step={1}
-          value={value}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.controlTrack}
-          thumbTintColor={colors.accent}
-          onSlidingStart={setDraggedValue}
-          onValueChange={handleSliderChange}
-          onSlidingComplete={finishDrag}
-          style={styles.slider}
-        />
+        {/* The native slider exposes neither its value nor its role to VoiceOver. */}
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuetext={formatValue(value)}
+          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            stepValue(nativeEvent.actionName === "increment" ? 1 : -1)
+          }
+          style={styles.sliderFrame}
+        >
+          <View aria-hidden>
+            <Slider
+              testID={`${label} slider`}
+              minimumValue={range.min}
+              maximumValue={range.max}
+              step={1}
+              value={value}
+              minimumTrackTintColor={colors.accent}
+              maximumTrackTintColor={colors.controlTrack}
+              thumbTintColor={colors.accent}
+              onSlidingStart={setDraggedValue}
+              onValueChange={handleSliderChange}
+              onSlidingComplete={finishDrag}
+              style={styles.slider}
+            />
+          </View>
+        </View>
         <OpacityPressable
           label={`Increase ${label.toLowerCase()}`}
           disabled={value >= range.max}
@@ -90,5 +106,6 @@ const styles = StyleSheet.create({
   row: { gap: SPACING.xxs, paddingTop: SPACING.lg, paddingBottom: 6 },
   controls: { flexDirection: "row", alignItems: "center", marginHorizontal: -5 },
   stepper: { padding: 5 },
-  slider: { flex: 1, height: SIZES.touchTarget, marginHorizontal: SPACING.xs },
+  sliderFrame: { flex: 1, marginHorizontal: SPACING.xs },
+  slider: { height: SIZES.touchTarget },
 });

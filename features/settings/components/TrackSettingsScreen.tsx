@@ -11,7 +11,7 @@ import { RowGroup } from "@/shared/components/RowGroup";
 import { ScreenContent } from "@/shared/components/ScreenContent";
 import { StackScreen } from "@/shared/components/StackScreen";
 import { SwitchRow } from "@/shared/components/SwitchRow";
-import { useScrollToEndOnKeyboard } from "@/shared/hooks/use-scroll-to-end-on-keyboard";
+import { useScrollToField } from "@/shared/hooks/use-scroll-to-field";
 
 import { HandoffSettings } from "./HandoffSettings";
 import { ReminderSettings } from "./ReminderSettings";
@@ -25,7 +25,7 @@ export function TrackSettingsScreen(): ReactNode {
 
 function TrackSettingsForm({ trackId }: { trackId: TrackId }): ReactNode {
   const editor = useTrackEditor(trackId);
-  const scrollViewRef = useScrollToEndOnKeyboard();
+  const { scrollViewRef } = useScrollToField();
   const { track, changeTrack } = editor;
   return (
     <StackScreen title={TRACK_LABELS[trackId]}>
@@ -49,7 +49,7 @@ function TrackSettingsForm({ trackId }: { trackId: TrackId }): ReactNode {
           <>
             <TimingSettings {...editor} />
             <ReminderSettings {...editor} />
-            <HandoffSettings {...editor} />
+            <HandoffSettings {...editor} onExpand={() => scrollViewRef.current?.scrollToEnd()} />
           </>
         ) : (
           <InfoCard

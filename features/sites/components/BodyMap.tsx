@@ -33,6 +33,8 @@ export function BodyMap({
   const { colors } = useTheme();
   const fadeId = useId();
   const aspectRatio = figure.width / figure.height;
+  // In view box units. It is at least 1 pt wide on a small map.
+  const outlineWidth = Math.max(1.5, figure.height / maxHeight);
   const zones = SITES.filter((site) => site.view === view).map((site) => ({
     site,
     shape: getSiteShape(figure, site.id),
@@ -53,7 +55,7 @@ export function BodyMap({
             d={figure.outlinePath}
             fill={colors.figureFill}
             stroke={colors.figureStroke}
-            strokeWidth={1.5}
+            strokeWidth={outlineWidth}
           />
           <Path
             d={figure.detailPaths[view]}

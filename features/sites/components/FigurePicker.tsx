@@ -23,7 +23,7 @@ export function FigurePicker({ value, onChange }: Props): ReactNode {
   const [view, setView] = useState<BodyView>("front");
   return (
     <>
-      <SegmentedSwitch label="Body view" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      <SegmentedSwitch isFullWidth label="Body view" options={VIEW_OPTIONS} value={view} onChange={setView} />
       <View role="radiogroup" aria-label="Body figure" style={styles.grid}>
         {BODY_FIGURE_IDS.map((figureId) => {
           const figure = BODY_FIGURES[figureId];

@@ -35,14 +35,14 @@ export function usePauseToggle(site: Site, isPaused: boolean): PauseToggle {
 
   const pauseDialog = isDialogOpen && (
     <Dialog
-      title="Pause this site?"
+      title="Pause for how long?"
       message={`${site.label} won't be suggested for your pump or CGM until the pause ends. You can still log it.`}
       onCancel={() => setIsDialogOpen(false)}
     >
       {PAUSE_WEEK_COUNTS.map((weekCount) => (
         <ActionButton
           key={weekCount}
-          label={`Pause for ${formatCount(weekCount, "week")}`}
+          label={formatCount(weekCount, "week")}
           onPress={() => pauseSite(weekCount)}
         />
       ))}
