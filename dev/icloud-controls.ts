@@ -15,8 +15,12 @@ const secondAccount = new FakeCloudAccount("second");
 firstAccount.createZone();
 secondAccount.createZone();
 
-function setAccount(account: FakeCloudAccount | null): void {
+function setAccount(
+  account: FakeCloudAccount | null,
+  status: FakeICloudModule["statusWithoutAccount"] = "noAccount",
+): void {
   iCloudModule.account = account;
+  iCloudModule.statusWithoutAccount = status;
   simulateForeground();
 }
 
@@ -49,6 +53,8 @@ export const ICLOUD_CONTROLS: ControlGroup = {
     "Signed out": () => setAccount(null),
     "Signed in": () => setAccount(firstAccount),
     "Another account": () => setAccount(secondAccount),
+    Restricted: () => setAccount(null, "restricted"),
+    "Not ready": () => setAccount(null, "temporarilyUnavailable"),
     Online: () => setNetworkCondition({}),
     Offline: () => setNetworkCondition({ requestFailure: { code: "networkUnavailable" } }),
     Slow: () => setNetworkCondition({ delayMs: 4000 }),
@@ -56,10 +62,9 @@ export const ICLOUD_CONTROLS: ControlGroup = {
     Failing: () => setNetworkCondition({ requestFailure: { code: "unknown" } }),
     "iCloud full": () => setNetworkCondition({ getSaveFailure: () => ({ code: "quotaExceeded" }) }),
     "Expire cursor": () => changeRemoteState((account) => account.expireChangeTokens()),
+    "Reset keys": () => changeRemoteState((account) => account.deleteZone("encryptionKeyReset")),
     "Delete zone": () => changeRemoteState((account) => account.deleteZone("userDeletedZone")),
     "Other phone logs 1": () => uploadFromOtherDevice({ placementCount: 1, hoursUntilDue: 72 }),
-    "Other phone logs 100": () => uploadFromOtherDevice({ placementCount: 100 }),
     "Other phone logs 1,600": () => uploadFromOtherDevice({ placementCount: 1600 }),
-    "Other phone logs 16,000": () => uploadFromOtherDevice({ placementCount: 16_000 }),
   },
 };

@@ -1,4 +1,5 @@
 import type {
+  AccountStatus,
   ChangePage,
   CloudKitAccount,
   CloudKitFailure,
@@ -15,6 +16,7 @@ const MAX_ITEMS_PER_REQUEST = 400;
 /** One device's connection to iCloud, with the native module's interface. */
 export class FakeICloudModule implements ICloudSyncModule {
   delayMs = 0;
+  statusWithoutAccount: Exclude<AccountStatus, "available"> = "noAccount";
   /** Fails every request. */
   requestFailure: CloudKitFailure | null = null;
   /** Fails the save of single records. */
@@ -24,7 +26,7 @@ export class FakeICloudModule implements ICloudSyncModule {
   constructor(public account: FakeCloudAccount | null) {}
 
   getAccount(): Promise<CloudKitResult<CloudKitAccount>> {
-    if (!this.account) return Promise.resolve({ value: { status: "noAccount" } });
+    if (!this.account) return Promise.resolve({ value: { status: this.statusWithoutAccount } });
     const { accountId } = this.account;
     return this.sendRequest(accountId, () => ({ value: { status: "available", accountId } }));
   }

@@ -7,7 +7,7 @@ import type { Instant } from "@/shared/utils/instant";
 type StatusText = { title: string; message: string };
 
 const TEXT_BY_CAUSE: Record<SyncCause, StatusText> = {
-  notChecked: { title: "Checking iCloud…", message: "You can keep logging in the meantime." },
+  notChecked: { title: "Syncing…", message: "You can keep logging in the meantime." },
   disabled: {
     title: "Off",
     message: "Your journal stays on this phone. Anything already in iCloud stays there too.",
@@ -25,6 +25,11 @@ const TEXT_BY_CAUSE: Record<SyncCause, StatusText> = {
   restricted: {
     title: "iCloud is restricted",
     message: "Screen Time or a work profile blocks iCloud on this phone. Sync resumes when it's allowed.",
+  },
+  accountNotReady: {
+    title: "iCloud isn't ready",
+    message:
+      "Your changes are saved on this phone. Check your Apple Account in your phone's settings, then sync again.",
   },
   offline: {
     title: "Can't reach iCloud",
@@ -46,7 +51,8 @@ const TEXT_BY_CAUSE: Record<SyncCause, StatusText> = {
   },
   zoneDeleted: {
     title: "Removed from iCloud",
-    message: "Fallow's data was deleted from iCloud, so sync is paused. Your journal is still on this phone.",
+    message:
+      "Fallow's data was deleted from iCloud, so sync is paused. Your journal is still on this phone, and you can upload it again.",
   },
   unknown: {
     title: "Sync didn't finish",
@@ -59,7 +65,7 @@ const SYNC_ON_TEXT: StatusText = {
   message: "Your journal syncs between your iPhones through your own private iCloud.",
 };
 
-export const SYNC_ICONS: Record<SyncOverview["syncState"], IconName> = {
+const SYNC_ICONS: Record<SyncOverview["syncState"], IconName> = {
   on: "cloud-done-outline",
   off: "cloud-offline-outline",
   error: "alert-circle-outline",
@@ -67,7 +73,8 @@ export const SYNC_ICONS: Record<SyncOverview["syncState"], IconName> = {
 
 export function describeSyncStatus({ syncState, syncCause }: SyncOverview): MessageHeaderProps {
   const text = syncCause === null ? SYNC_ON_TEXT : TEXT_BY_CAUSE[syncCause];
-  return { ...text, icon: SYNC_ICONS[syncState], tone: syncState === "error" ? "danger" : "accent" };
+  const icon = syncCause === "notChecked" ? "sync" : SYNC_ICONS[syncState];
+  return { ...text, icon, tone: syncState === "error" ? "danger" : "accent" };
 }
 
 export function formatSyncSummary(overview: SyncOverview, now: Instant): string {
@@ -87,10 +94,7 @@ export function describeEraseScope(overview: SyncOverview): string {
   const unseenEntries = "Entries that haven't reached this phone will remain.";
   if (overview.syncCause === "unsupported") return "Files you exported are not affected.";
   if (overview.syncState === "on") {
-    return `They are erased from iCloud and your other devices too. ${unseenEntries}`;
-  }
-  if (isRebindRequired(overview)) {
-    return "Sync is paused, so copies in iCloud or on other devices are not erased.";
+    return `They are erased from iCloud and your other devices too, so keep Fallow open and online for a moment. ${unseenEntries}`;
   }
   return `Any copies in iCloud or on other devices are erased only once this phone syncs. ${unseenEntries}`;
 }

@@ -9,7 +9,7 @@ let account, device, controller, getStatus;
 beforeEach(async () => {
   account = new FakeCloudAccount("first");
   device = createSyncDevice(account);
-  controller = createSyncController(device.database, device.syncStore);
+  controller = createSyncController(device.database, device.syncStore, jest.fn());
   controller.startAutomaticSync();
   await jest.advanceTimersByTimeAsync(0);
   // Each sync calls getStatus once.

@@ -18,11 +18,12 @@ export type SyncCheckpoint = {
   cursor: string | null;
   /** The RECORD_FORMAT_VERSION that read the records before `cursor`. */
   formatVersion: number;
-  hasSeenZone: boolean;
+  /** "deleted" pauses sync until a rebind, even if another device recreates the zone. */
+  zoneState: "unseen" | "seen" | "deleted";
 };
 
 export type SyncController = {
-  /** Resolves when a sync that started after the call has ended. A failure becomes the sync status. */
+  /** Resolves when a sync that started after the call has ended, or at once during a retry delay. */
   requestSync: () => Promise<void>;
   /** Binds the journal to the signed-in account and uploads all of it. */
   rebindAccount: () => Promise<void>;

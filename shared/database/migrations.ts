@@ -86,7 +86,7 @@ const SCHEMA_VERSION_1 = `
     accountId TEXT NOT NULL,
     cursor TEXT,
     formatVersion INTEGER NOT NULL,
-    hasSeenZone INTEGER NOT NULL CHECK (hasSeenZone IN (0, 1))
+    zoneState TEXT NOT NULL CHECK (zoneState IN ('unseen', 'seen', 'deleted'))
   ) STRICT;
 
   CREATE TABLE scheduledReminders (

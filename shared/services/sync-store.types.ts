@@ -7,6 +7,7 @@ export type SyncFailureCause =
   | "unsupported"
   | "noAccount"
   | "restricted"
+  | "accountNotReady"
   | "offline"
   | "unavailable"
   | "quotaExceeded"
@@ -26,7 +27,7 @@ export type PullResult =
   /** The remote history is lost: restart from a null cursor and upload every record. */
   | { kind: "reset"; needsNewZone: boolean };
 
-/** `pullRecords` and `pushRecords` reject with a `SyncError`. */
+/** `pullRecords` and `pushRecords` reject with a `SyncError`. Every method has a timeout. */
 export type SyncStore = {
   getStatus(): Promise<SyncStatus>;
   pullRecords(request: PullRequest): Promise<PullResult>;

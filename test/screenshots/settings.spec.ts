@@ -94,6 +94,8 @@ defineScenario("sync", async (preview, captureScreen) => {
   await preview.pressButton(/^iCloud sync/);
   const states = [
     ["no-account", ["Signed out"], "Off – no iCloud account"],
+    ["restricted", ["Restricted"], "iCloud is restricted"],
+    ["not-ready", ["Not ready"], "iCloud isn't ready"],
     ["full", ["iCloud full", "Signed in"], "Your iCloud is full"],
     ["busy", ["Busy"], "iCloud is busy"],
     ["on", ["Online"], "Sync is on"],
@@ -112,6 +114,7 @@ defineScenario("sync", async (preview, captureScreen) => {
   await preview.pressButton("Cancel");
   await preview.pressControl("switch", "Sync with iCloud");
   await captureScreen("sync-disabled");
+  await preview.runControl("Slow");
   await preview.pressControl("switch", "Sync with iCloud");
   await captureScreen("sync-checking");
 });

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { closeTestDatabases, getTrackHistory } from "../test-database";
-import { getRemoteContents } from "../test-devices";
+import { createSyncDevice, getRemoteContents, syncDevices } from "../test-devices";
 import { SyncSimulation } from "./sync-simulation";
 import { USER_WRITES } from "./user-writes";
 import { getSyncedRows } from "./write-history";
@@ -19,7 +19,7 @@ function createStepArbitrary(types, fields = {}) {
 }
 
 const simpleStepArbitrary = fc.oneof(
-  { weight: 4, arbitrary: createStepArbitrary(["log", "edit"]) },
+  { weight: 4, arbitrary: createStepArbitrary(["logPlacement", "editNote"]) },
   { weight: 4, arbitrary: createStepArbitrary(Object.keys(USER_WRITES)) },
   { weight: 3, arbitrary: createStepArbitrary(["syncDevice", "syncWithDiskFault"]) },
   {
@@ -51,7 +51,9 @@ async function assertInvariants({ devices, account, foreignAccount, history }) {
   const finalRows = await getSyncedRows(devices[0].database);
   for (const { database } of devices) expect(await getSyncedRows(database)).toEqual(finalRows);
   expect([...finalRows.values()].filter(({ pending }) => pending)).toEqual([]);
-  expect(account.records.size).toBe(finalRows.size);
+  const newDevice = createSyncDevice(account);
+  await syncDevices(newDevice);
+  expect(await getSyncedRows(newDevice.database)).toEqual(finalRows);
 
   history.assertNoLostWrite(finalRows);
 

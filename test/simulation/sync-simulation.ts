@@ -17,12 +17,20 @@ const NATIVE_METHODS = [
 ];
 const NETWORK_FAILURE = { error: { code: "networkFailure" } };
 
+class DeletionTrackingAccount extends FakeCloudAccount {
+  deletedNames = new Set();
+
+  deleteZone(zoneError) {
+    for (const recordName of this.records.keys()) this.deletedNames.add(recordName);
+    super.deleteZone(zoneError);
+  }
+}
+
 /** Several devices with real databases and the real sync engine, on one fake iCloud account. */
 export class SyncSimulation {
-  account = new FakeCloudAccount("owner");
+  account = new DeletionTrackingAccount("owner");
   foreignAccount = new FakeCloudAccount("foreign");
   history = new WriteHistory();
-  deletedRemoteNames = new Set();
   syncingDevices = new Set();
   timeMs = Date.parse("2027-01-08T00:00:00Z");
 
@@ -78,7 +86,7 @@ export class SyncSimulation {
 
   async reinstallApp(device) {
     if (this.syncingDevices.has(device)) return;
-    this.history.recordUninstall(await getSyncedRows(device.database), this.deletedRemoteNames);
+    this.history.recordUninstall(await getSyncedRows(device.database), this.account.deletedNames);
     Object.assign(device, createSyncDevice(this.account));
   }
 
@@ -94,7 +102,6 @@ export class SyncSimulation {
   }
 
   deleteZone(_device, { choice }) {
-    for (const recordName of this.account.records.keys()) this.deletedRemoteNames.add(recordName);
     this.account.deleteZone(pickItem(["userDeletedZone", "encryptionKeyReset"], choice));
   }
 

@@ -25,28 +25,29 @@ async function withPlacement(database, choice, writePlacement) {
 
 /** The app's real write operations. `choice` is a random integer that selects their arguments. */
 export const USER_WRITES = {
-  log: (database, choice) =>
+  logPlacement: (database, choice) =>
     insertTestPlacement(database, {
       trackId: pickItem(TRACK_IDS, choice),
       siteId: pickItem(SITE_IDS, choice),
       placedAt: getPastInstant({ hours: choice % 3 }),
       note: `Logged ${choice}`,
     }),
-  edit: (database, choice) =>
+  editNote: (database, choice) =>
     withPlacement(database, choice, ({ id }) => updatePlacement(database, id, { note: `Edited ${choice}` })),
-  remove: (database, choice) =>
+  setRemovalTime: (database, choice) =>
     withPlacement(database, choice, ({ id }) =>
       updatePlacement(database, id, {
         placedAt: getPastInstant({ hours: 2 }),
         manualRemovedAt: getPastInstant({ hours: 1 }),
       }),
     ),
-  delete: (database, choice) => withPlacement(database, choice, ({ id }) => deletePlacement(database, id)),
+  deletePlacement: (database, choice) =>
+    withPlacement(database, choice, ({ id }) => deletePlacement(database, id)),
   changeTrack: (database, choice) =>
     updateTrack(database, pickItem(TRACK_IDS, choice), { restDays: 1 + (choice % 60) }),
   changeFigure: (database, choice) => setBodyFigure(database, pickItem(BODY_FIGURE_IDS, choice)),
   pauseSite: (database, choice) => setSitePause(database, SITE_IDS[choice % 2], getPastInstant({ days: -7 })),
-  onboard: (database, choice) =>
+  completeOnboarding: (database, choice) =>
     completeTestOnboarding(database, { pump: { wearHours: 12 + (choice % 100) } }),
-  erase: eraseJournal,
+  eraseJournal,
 };

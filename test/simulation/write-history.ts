@@ -1,3 +1,5 @@
+import { dequal } from "dequal";
+
 import { getTableRows } from "../test-database";
 
 /** Every synced row that is not a default, as `{ content, pending }` by record name. */
@@ -23,7 +25,9 @@ export class WriteHistory {
 
   recordWrite(rowsBefore, rowsAfter) {
     for (const [name, { content }] of rowsAfter) {
-      if (rowsBefore.get(name)?.content.updatedAt === content.updatedAt) continue;
+      const previous = rowsBefore.get(name)?.content;
+      if (dequal(previous, content)) continue;
+      if (previous) expect(Date.parse(content.updatedAt)).toBeGreaterThan(Date.parse(previous.updatedAt));
       this.versionsByName.set(name, [...(this.versionsByName.get(name) ?? []), content]);
       if (content.updatedAt > (this.minUpdatedAtByName.get(name) ?? "")) {
         this.minUpdatedAtByName.set(name, content.updatedAt);
@@ -31,7 +35,7 @@ export class WriteHistory {
     }
   }
 
-  /** An uninstall may discard rows that were pending, or whose iCloud copy the user had deleted. */
+  /** An uninstall may discard rows that were pending, or whose iCloud zone had been deleted. */
   recordUninstall(rows, deletedRemoteNames) {
     for (const [name, { content, pending }] of rows) {
       const isNewestVersion = content.updatedAt === this.minUpdatedAtByName.get(name);

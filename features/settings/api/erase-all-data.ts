@@ -1,6 +1,6 @@
 import type { SyncController } from "@/features/sync/sync.types";
 import type { Services } from "@/shared/services/services.types";
-import { rejectAfterTimeout } from "@/shared/utils/reject-after-timeout";
+import { raceWithTimeout } from "@/shared/utils/race-with-timeout";
 
 import { eraseJournal } from "./erase-journal";
 
@@ -10,9 +10,11 @@ export async function eraseAllData(
   { database, fileExchange }: Services,
   syncController: SyncController,
 ): Promise<void> {
-  // Pulls the records that this device has not seen, so that they are erased too. Erase also works offline.
-  await rejectAfterTimeout(syncController.requestSync(), SYNC_TIMEOUT_MS).catch(() => undefined);
+  // Pulls the records that this device has not seen, so that they are erased too.
+  await raceWithTimeout(syncController.requestSync(), SYNC_TIMEOUT_MS, undefined);
   await fileExchange.deleteCachedFiles();
   await eraseJournal(database);
+  // Skips the usual delay, because the user may be about to delete the app.
+  void syncController.requestSync();
   await database.purgeDeletedContent();
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { setSyncEnabled } from "@/features/sync/api/set-sync-enabled";
-import { useSyncController } from "@/features/sync/components/SyncProvider";
+import { useIsSyncing, useSyncController } from "@/features/sync/components/SyncProvider";
 import { useSyncOverview } from "@/features/sync/hooks/use-sync-overview";
 import type { SyncOverview } from "@/features/sync/sync.types";
 import { ActionButton } from "@/shared/components/ActionButton";
@@ -13,7 +13,6 @@ import { StackScreen } from "@/shared/components/StackScreen";
 import { SwitchRow } from "@/shared/components/SwitchRow";
 import { ValueRow } from "@/shared/components/ValueRow";
 import { useAutoSave } from "@/shared/hooks/use-auto-save";
-import { useExclusiveAction } from "@/shared/hooks/use-exclusive-action";
 import { useNow } from "@/shared/hooks/use-now";
 import { formatRelativeDayAndTime } from "@/shared/utils/date-format";
 import { capitalizeText, formatNumber } from "@/shared/utils/text-format";
@@ -40,10 +39,8 @@ export function SyncScreen(): ReactNode {
 function SyncControls({ overview }: { overview: SyncOverview }): ReactNode {
   const now = useNow();
   const saveChange = useAutoSave();
-  const { isRunning, runAction } = useExclusiveAction(
-    useSyncController().requestSync,
-    "Couldn't sync. Please try again.",
-  );
+  const { requestSync } = useSyncController();
+  const isSyncing = useIsSyncing();
   const { syncEnabled, lastSyncAt, pendingCount } = overview;
   return (
     <>
@@ -64,9 +61,9 @@ function SyncControls({ overview }: { overview: SyncOverview }): ReactNode {
         <ActionButton
           variant="secondary"
           icon="sync"
-          label="Sync now"
-          isBusy={isRunning}
-          onPress={runAction}
+          label={isSyncing ? "Syncing…" : "Sync now"}
+          isBusy={isSyncing}
+          onPress={requestSync}
         />
       )}
     </>

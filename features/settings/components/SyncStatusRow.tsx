@@ -5,7 +5,7 @@ import { useSyncOverview } from "@/features/sync/hooks/use-sync-overview";
 import { LinkRow } from "@/shared/components/LinkRow";
 import { useNow } from "@/shared/hooks/use-now";
 
-import { formatSyncSummary, SYNC_ICONS } from "../sync-text";
+import { describeSyncStatus, formatSyncSummary } from "../sync-text";
 
 export function SyncStatusRow(): ReactNode {
   const query = useSyncOverview();
@@ -13,7 +13,7 @@ export function SyncStatusRow(): ReactNode {
   const overview = query.status === "success" ? query.data : undefined;
   return (
     <LinkRow
-      icon={overview ? SYNC_ICONS[overview.syncState] : "cloud-outline"}
+      icon={overview ? describeSyncStatus(overview).icon : "cloud-outline"}
       label="iCloud sync"
       value={overview && formatSyncSummary(overview, now)}
       onPress={() => router.navigate("/settings/sync")}

@@ -75,6 +75,17 @@ describe("with a placement on both devices", () => {
     },
   );
 
+  it("retries a save that conflicts with an older edit", async () => {
+    await updatePlacement(second.database, id, { note: "Older" });
+    jest.advanceTimersByTime(1);
+    await updatePlacement(first.database, id, { note: "Newer" });
+    interceptNextCall(first, "saveRecords", (callMethod) => syncDevices(second).then(callMethod));
+
+    await syncDevices(first);
+
+    expect(getRemoteContents(account)).toMatchObject([{ note: "Newer" }]);
+  });
+
   it("uploads an edit that was made during a push", async () => {
     await updatePlacement(first.database, id, { note: "Before push" });
     interceptNextCall(first, "saveRecords", (callMethod) =>

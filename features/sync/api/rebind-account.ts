@@ -8,5 +8,5 @@ import { resetCheckpoint } from "./reset-checkpoint";
 export async function rebindAccount(database: Database, store: SyncStore): Promise<void> {
   const status = await store.getStatus();
   if (status.state !== "on") throw new SyncError(status);
-  await resetCheckpoint(database, { accountId: status.accountId, hasSeenZone: false });
+  await resetCheckpoint(database, { accountId: status.accountId, zoneState: "unseen" });
 }

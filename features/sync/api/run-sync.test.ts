@@ -1,5 +1,6 @@
 import { loadSampleJournal } from "@/dev/sample-journal";
 import { FakeCloudAccount } from "@/dev/stand-ins/fake-cloud-account";
+import { eraseJournal } from "@/features/settings/api/erase-journal";
 import { getTableRows, insertTestPlacement } from "@/test/test-database";
 import { createSyncDevice, getRemoteContents, interceptNextCall, syncDevices } from "@/test/test-devices";
 
@@ -66,7 +67,29 @@ it.each([
   await insertTestPlacement(device.database);
   device.iCloudModule.getSaveFailure = () => ({ code });
 
+  expect(await syncDevices(device)).toMatchObject({ state, cause });
+});
+
+it.each([
+  ["noAccount", "off", "noAccount"],
+  ["restricted", "error", "restricted"],
+  ["couldNotDetermine", "error", "accountNotReady"],
+  ["temporarilyUnavailable", "error", "accountNotReady"],
+])("reports the account status %s as %s, %s", async (statusWithoutAccount, state, cause) => {
+  Object.assign(device.iCloudModule, { account: null, statusWithoutAccount });
+
   expect(await syncDevices(device)).toEqual({ state, cause });
+});
+
+it("does not save after a fetch that returns later than the timeout", async () => {
+  await insertTestPlacement(device.database);
+  interceptNextCall(device, "fetchRecords", (callMethod) =>
+    new Promise((resolve) => setTimeout(resolve, 40_000)).then(callMethod),
+  );
+
+  await Promise.all([syncDevices(device), jest.advanceTimersByTimeAsync(60_000)]);
+
+  expect(account.records.size).toBe(0);
 });
 
 it("commits a first sync of 16,000 records in 160 transactions", async () => {
@@ -74,9 +97,11 @@ it("commits a first sync of 16,000 records in 160 transactions", async () => {
   await syncDevices(device);
   const { database, syncStore } = createSyncDevice(account);
   const countQueries = [];
-  database.subscribeToWrites(() =>
-    countQueries.push(database.getAllAsync("SELECT count(*) AS rowCount FROM placements", [])),
-  );
+  database.subscribeToWrites((kind) => {
+    if (kind === "merge") {
+      countQueries.push(database.getAllAsync("SELECT count(*) AS rowCount FROM placements", []));
+    }
+  });
 
   await syncDevices({ database, syncStore });
 
@@ -130,6 +155,24 @@ describe("after one placement has synced", () => {
     account.deleteZone(code);
 
     expect(await syncDevices(device)).toEqual({ state: "error", cause: "zoneDeleted" });
+  });
+
+  it("stays paused after a fresh install recreates the deleted zone", async () => {
+    account.deleteZone("userDeletedZone");
+
+    await syncDevices(device, createSyncDevice(account), device);
+
+    expect(account.records.size).toBe(0);
+  });
+
+  it("uploads its tombstone when a full iCloud refuses new records", async () => {
+    device.iCloudModule.getSaveFailure = ({ systemFields }) =>
+      systemFields ? null : { code: "quotaExceeded" };
+    await eraseJournal(device.database);
+
+    await syncDevices(device);
+
+    expect(getRemoteContents(account)).toMatchObject([{ deleted: true }]);
   });
 
   it("uploads it to a deleted zone after a rebind", async () => {

@@ -5,10 +5,10 @@ import type { SyncCheckpoint } from "../sync.types";
 
 export async function writeCheckpoint(
   transaction: SqlConnection,
-  { accountId, cursor, hasSeenZone }: Omit<SyncCheckpoint, "formatVersion">,
+  { accountId, cursor, zoneState }: Omit<SyncCheckpoint, "formatVersion">,
 ): Promise<void> {
   await transaction.runAsync(
-    "REPLACE INTO syncCheckpoint (id, accountId, cursor, formatVersion, hasSeenZone) VALUES (1, ?, ?, ?, ?)",
-    [accountId, cursor, RECORD_FORMAT_VERSION, Number(hasSeenZone)],
+    "REPLACE INTO syncCheckpoint (id, accountId, cursor, formatVersion, zoneState) VALUES (1, ?, ?, ?, ?)",
+    [accountId, cursor, RECORD_FORMAT_VERSION, zoneState],
   );
 }

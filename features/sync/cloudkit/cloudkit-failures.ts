@@ -8,16 +8,18 @@ import type { SyncFailure, SyncFailureCause } from "@/shared/services/sync-store
 
 import { createSyncFailure, SyncError } from "../sync.utils";
 
+const DEFAULT_RETRY_SECONDS = 30;
+
 export const CAUSE_BY_ACCOUNT_STATUS: Record<Exclude<AccountStatus, "available">, SyncFailureCause> = {
   noAccount: "noAccount",
   restricted: "restricted",
-  couldNotDetermine: "unavailable",
-  temporarilyUnavailable: "unavailable",
+  couldNotDetermine: "accountNotReady",
+  temporarilyUnavailable: "accountNotReady",
 };
 
 const CAUSE_BY_ERROR_CODE: Partial<Record<CloudKitErrorCode, SyncFailureCause>> = {
   accountChanged: "accountChanged",
-  accountTemporarilyUnavailable: "unavailable",
+  accountTemporarilyUnavailable: "accountNotReady",
   networkFailure: "offline",
   networkUnavailable: "offline",
   notAuthenticated: "noAccount",
@@ -29,10 +31,13 @@ const CAUSE_BY_ERROR_CODE: Partial<Record<CloudKitErrorCode, SyncFailureCause>> 
   zoneNotFound: "zoneDeleted",
 };
 
-export function convertFailure({ code, retryAfterSeconds }: CloudKitFailure): SyncFailure {
+export function convertFailure({
+  code,
+  retryAfterSeconds = DEFAULT_RETRY_SECONDS,
+}: CloudKitFailure): SyncFailure {
   const cause = CAUSE_BY_ERROR_CODE[code] ?? "unknown";
   // Other causes can carry a delay too, but the user resolves those and then expects "Sync now" to run.
-  const retryAfterMs = cause === "unavailable" && retryAfterSeconds ? retryAfterSeconds * 1000 : undefined;
+  const retryAfterMs = cause === "unavailable" ? retryAfterSeconds * 1000 : undefined;
   return createSyncFailure(cause, retryAfterMs);
 }
 

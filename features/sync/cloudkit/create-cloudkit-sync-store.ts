@@ -13,6 +13,7 @@ import type {
 } from "@/shared/services/sync-store.types";
 
 import { createSyncFailure, getRecordName, isLocalNewer, SYNC_BATCH_SIZE, SyncError } from "../sync.utils";
+import { addRequestTimeouts } from "./add-request-timeouts";
 import { CAUSE_BY_ACCOUNT_STATUS, convertFailure, hasErrorCode, unwrapResult } from "./cloudkit-failures";
 import { decodeRecord, decodeRecords, encodeRecord } from "./cloudkit-records";
 
@@ -75,13 +76,14 @@ async function pushRecords(
   return [...remoteWinners, ...decodeRecords(saved)];
 }
 
-/** `cloudKit` is null on a platform without iCloud. */
-export function createCloudKitSyncStore(cloudKit: ICloudSyncModule | null): SyncStore {
-  if (!cloudKit) {
+/** `nativeModule` is null on a platform without iCloud. */
+export function createCloudKitSyncStore(nativeModule: ICloudSyncModule | null): SyncStore {
+  if (!nativeModule) {
     const failure = createSyncFailure("unsupported");
     const rejectRequest = (): Promise<never> => Promise.reject(new SyncError(failure));
     return { getStatus: async () => failure, pullRecords: rejectRequest, pushRecords: rejectRequest };
   }
+  const cloudKit = addRequestTimeouts(nativeModule);
   return {
     getStatus: () => getStatus(cloudKit),
     pullRecords: (request) => pullRecords(cloudKit, request),
