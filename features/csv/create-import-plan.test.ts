@@ -13,15 +13,30 @@ function planRows(...rows) {
 it.each([
   [",Left upper thigh,2027-01-05", "Device is empty"],
   ["Pump,,2027-01-05", "Site is empty"],
-  ["Pump,Calf,2027-01-05", "Site “Calf” isn't matched to a site on the map"],
-  ["Pump,Left upper thigh,soon", "Placed “soon” isn't a readable date"],
-  ["Pump,Left upper thigh,2027-01-05,later", "Removed “later” isn't a readable date"],
-  ["Pump,Left upper thigh,2027-01-09", "Time can't be in the future"],
-  ["Pump,Left upper thigh,2027-01-05,2027-01-04", "Removal can't be before the placement"],
+  ["Pump,Left upper thigh,soon", "Placed “soon” isn't a date like 2026-12-31 or 31/12/2026"],
+  ["Pump,Left upper thigh,2027-01-05,later", "Removed “later” isn't a date like 2026-12-31 or 31/12/2026"],
+  ["Pump,Left upper thigh,2027-01-09", "Placed: Time can't be in the future"],
+  ["Pump,Left upper thigh,2027-01-05,2027-01-04", "Removed: Removal can't be before the placement"],
   [`Pump,Left upper thigh,2027-01-05,,${"a".repeat(501)}`, "A note can have up to 500 characters"],
   ["Pump,Left upper thigh,2027-01-05,,,,surplus", expect.stringContaining("more values than the header")],
 ])("reports the row %j as unreadable", async (row, cause) => {
   expect((await planRows(row)).errors).toEqual([{ rowNumber: 2, cause }]);
+});
+
+it("leaves out a row with an unknown site name", async () => {
+  expect(await planRows("Pump,Calf,2027-01-05")).toMatchObject({ newRows: [], unmappedRowCount: 1 });
+});
+
+it("treats a repeated row as present", async () => {
+  const row = "Pump,Left upper thigh,2027-01-05 08:00";
+
+  expect((await planRows(row, row)).presentRowNumbers).toEqual([3]);
+});
+
+it("accepts a date-only removal on the evening of the placement", async () => {
+  const { newRows } = await planRows("Pump,Left upper thigh,2027-01-05 18:00,2027-01-05");
+
+  expect(newRows).toMatchObject([{ manualRemovedAt: "2027-01-05T23:00:00.000Z" }]);
 });
 
 it("reads Sensor as the CGM track", async () => {

@@ -1,41 +1,55 @@
-import { validatePlacement } from "@/features/placements/placements.validation";
-import type { Instant } from "@/shared/utils/instant";
-
 import type { ImportPlan, ImportRow, ParsedRow, RowError, SiteMappings, UnknownSiteName } from "./csv.types";
-import { CATALOGUE_MAPPINGS, normalizeSiteName } from "./site-names";
+import { CATALOGUE_MAPPINGS } from "./site-names";
 
-type PlanOptions = { siteMappings: SiteMappings; isStored: (row: ImportRow) => boolean; now: Instant };
+type PlanOptions = { siteMappings: SiteMappings; isStored: (row: ImportRow) => boolean };
 
-/** Classifies each row as new, already present or unreadable. It writes nothing. */
+function findUnknownSiteNames(rows: ParsedRow[]): UnknownSiteName[] {
+  const entries = new Map<string, UnknownSiteName>();
+  for (const { siteName, normalizedSiteName: normalizedName } of rows) {
+    if (CATALOGUE_MAPPINGS.has(normalizedName)) continue;
+    const entry = entries.get(normalizedName) ?? { name: siteName, normalizedName, rowCount: 0 };
+    entries.set(normalizedName, { ...entry, rowCount: entry.rowCount + 1 });
+  }
+  return [...entries.values()];
+}
+
+/** Equal for rows that repeat each other. Placements logged at one instant export as equal rows of zero wear. */
+function getRepetitionKey({
+  rowNumber,
+  trackId,
+  siteId,
+  placedAt,
+  manualRemovedAt,
+  note,
+}: ImportRow): string {
+  if (manualRemovedAt === placedAt) return String(rowNumber);
+  return [trackId, siteId, placedAt, manualRemovedAt, note].join(" ");
+}
+
+/** Classifies each row as new, already present, unmapped or unreadable. It writes nothing. */
 export function createImportPlan(
-  rows: (ParsedRow | RowError)[],
-  { siteMappings, isStored, now }: PlanOptions,
+  results: (ParsedRow | RowError)[],
+  { siteMappings, isStored }: PlanOptions,
 ): ImportPlan {
-  const unknownNames = new Map<string, UnknownSiteName>();
+  const parsedRows = results.filter((result) => "siteName" in result);
+  const newRowsByKey = new Map<string, ImportRow>();
+  const presentRowNumbers: number[] = [];
 
-  function resolveSiteId(name: string): string | undefined {
-    const normalizedName = normalizeSiteName(name);
-    if (CATALOGUE_MAPPINGS.has(normalizedName)) return CATALOGUE_MAPPINGS.get(normalizedName);
-    const entry = unknownNames.get(normalizedName) ?? { name, normalizedName, rowCount: 0 };
-    unknownNames.set(normalizedName, { ...entry, rowCount: entry.rowCount + 1 });
-    return siteMappings.get(normalizedName);
-  }
-
-  function resolveRow(parsedRow: ParsedRow): ImportRow | RowError {
-    const { rowNumber, siteName } = parsedRow;
-    const siteId = resolveSiteId(siteName);
-    if (!siteId) return { rowNumber, cause: `Site “${siteName}” isn't matched to a site on the map` };
+  for (const parsedRow of parsedRows) {
+    const siteId =
+      CATALOGUE_MAPPINGS.get(parsedRow.normalizedSiteName) ?? siteMappings.get(parsedRow.normalizedSiteName);
+    if (!siteId) continue;
     const row = { ...parsedRow, siteId };
-    const [cause] = Object.values(validatePlacement(row, now));
-    return cause ? { rowNumber, cause } : row;
+    const key = getRepetitionKey(row);
+    if (isStored(row) || newRowsByKey.has(key)) presentRowNumbers.push(row.rowNumber);
+    else newRowsByKey.set(key, row);
   }
 
-  const plan: Omit<ImportPlan, "unknownSiteNames"> = { newRows: [], presentRowNumbers: [], errors: [] };
-  for (const parsedRow of rows) {
-    const row = "cause" in parsedRow ? parsedRow : resolveRow(parsedRow);
-    if ("cause" in row) plan.errors.push(row);
-    else if (isStored(row)) plan.presentRowNumbers.push(row.rowNumber);
-    else plan.newRows.push(row);
-  }
-  return { ...plan, unknownSiteNames: [...unknownNames.values()] };
+  return {
+    newRows: [...newRowsByKey.values()],
+    presentRowNumbers,
+    unmappedRowCount: parsedRows.length - newRowsByKey.size - presentRowNumbers.length,
+    errors: results.filter((result) => "cause" in result),
+    unknownSiteNames: findUnknownSiteNames(parsedRows),
+  };
 }

@@ -2,10 +2,15 @@ import type { PlacementInput } from "@/features/placements/placements.types";
 import type { TrackId } from "@/features/tracks/tracks.types";
 import type { Instant } from "@/shared/utils/instant";
 
-export type ColumnName = "device" | "site" | "side" | "placed" | "removed" | "note";
+export type ColumnName = "device" | "site" | "side" | "placed" | "time" | "removed" | "note";
 
-/** The text of one data row. `rowNumber` is the one that a spreadsheet shows. */
-export type CsvRow = Record<ColumnName, string> & { rowNumber: number; hasSurplusCells: boolean };
+/** The text of one data row. `placed` includes the Time cell. `rowNumber` is as a spreadsheet shows it. */
+export type CsvRow = Record<Exclude<ColumnName, "time">, string> & {
+  rowNumber: number;
+  hasSurplusCells: boolean;
+};
+
+export type CsvTable = { rows: CsvRow[]; ignoredTitles: string[] };
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
@@ -15,12 +20,13 @@ export type RowError = { rowNumber: number; cause: string };
 export type ImportRow = PlacementInput & {
   rowNumber: number;
   trackId: TrackId;
-  /** False if the file gave `placedAt` as a date only. */
-  hasTime: boolean;
+  /** False where the file has a date only. */
+  hasPlacedTime: boolean;
+  hasRemovedTime: boolean;
 };
 
 /** A row whose site name is not resolved yet. */
-export type ParsedRow = Omit<ImportRow, "siteId"> & { siteName: string };
+export type ParsedRow = Omit<ImportRow, "siteId"> & { siteName: string; normalizedSiteName: string };
 
 /** Site ids by normalized site name. */
 export type SiteMappings = ReadonlyMap<string, string>;
@@ -31,7 +37,9 @@ export type StoredPlacementKey = { trackId: TrackId; siteId: string; placedAt: I
 
 export type ImportPlan = {
   newRows: ImportRow[];
+  /** Rows that are stored already, or that repeat an earlier row. */
   presentRowNumbers: number[];
+  unmappedRowCount: number;
   errors: RowError[];
   /** Includes the names that the user has mapped. */
   unknownSiteNames: UnknownSiteName[];

@@ -6,8 +6,7 @@ import { parseDateTime } from "./parse-date-time";
 /** A cell that is valid in both orders, with its two readings. */
 export type AmbiguousDate = { text: string } & Record<DateOrder, Instant>;
 
-export type DateOrderDetection =
-  { dateOrder: DateOrder; ambiguousDate: null } | { dateOrder: null; ambiguousDate: AmbiguousDate };
+export type DateOrderDetection = { dateOrder: DateOrder | null; ambiguousDate: AmbiguousDate | null };
 
 const YEAR_FIRST_PATTERN = /^\d{4}/;
 
@@ -26,5 +25,5 @@ export function detectDateOrder(rows: CsvRow[], now: Instant): DateOrderDetectio
   }
 
   if (ambiguousDate && provenOrders.size !== 1) return { dateOrder: null, ambiguousDate };
-  return { dateOrder: provenOrders.has("monthFirst") ? "monthFirst" : "dayFirst", ambiguousDate: null };
+  return { dateOrder: provenOrders.has("monthFirst") ? "monthFirst" : "dayFirst", ambiguousDate };
 }

@@ -6,57 +6,83 @@ import { CsvFileError } from "./csv-file-error";
 import type { ColumnName } from "./csv.types";
 import { normalizeSeparators } from "./normalize-separators";
 
-/** `columns` has one entry per cell, which is undefined for a column that is not imported. */
-export type CsvHeader = { delimiter: string; rowNumber: number; columns: (ColumnName | undefined)[] };
+export type CsvHeader = {
+  delimiter: string;
+  rowNumber: number;
+  titles: string[];
+  /** -1 for a column that the file lacks. */
+  indexByColumn: Record<ColumnName, number>;
+};
 
 const DELIMITERS = [",", ";", "\t"];
 const REQUIRED_COLUMNS: ColumnName[] = ["device", "site", "placed"];
+/** Export writes these, and import derives them from other columns. */
+const DERIVED_TITLES = ["region", "wear hours"];
 /** The header must be within this many characters of the start. */
 const SEARCH_LENGTH = 16_384;
 
-const COLUMN_BY_TITLE = new Map<string, ColumnName>([
-  ["device", "device"],
-  ["site", "site"],
-  ["side", "side"],
-  ["placed", "placed"],
-  ["placed at", "placed"],
-  ["removed", "removed"],
-  ["removed at", "removed"],
-  ["note", "note"],
-  ["notes", "note"],
-]);
+function locateColumns(titles: string[]): CsvHeader["indexByColumn"] {
+  const lowerCaseTitles = titles.map((title) => title.toLowerCase());
+  function findTitleIndex(...titlesByPriority: string[]): number {
+    return titlesByPriority.map((title) => lowerCaseTitles.indexOf(title)).find((index) => index >= 0) ?? -1;
+  }
+  return {
+    device: findTitleIndex("device"),
+    site: findTitleIndex("site"),
+    side: findTitleIndex("side"),
+    placed: findTitleIndex("placed", "placed at", "date placed"),
+    time: findTitleIndex("time"),
+    removed: findTitleIndex("removed", "removed at", "date removed"),
+    note: findTitleIndex("note", "notes", "comment", "comments"),
+  };
+}
 
 function getHeaderCandidates(text: string, delimiter: string): CsvHeader[] {
   const searchedText = normalizeSeparators(text.slice(0, SEARCH_LENGTH), delimiter);
-  const { data } = parse<string[]>(searchedText, { delimiter, newline: "\n" });
-  return data.map((cells, index) => {
-    const titles = cells.map((cell) => collapseWhitespace(cell).toLowerCase());
-    const titleCount = titles.findLastIndex((title) => title !== "") + 1;
-    const columns = titles.slice(0, titleCount).map((title) => COLUMN_BY_TITLE.get(title));
-    return { delimiter, rowNumber: index + 1, columns };
-  });
+  const { data } = parse<string[]>(searchedText, { delimiter, newline: "\n", transform: collapseWhitespace });
+  return data.map((titles, index) => ({
+    delimiter,
+    rowNumber: index + 1,
+    titles,
+    indexByColumn: locateColumns(titles),
+  }));
 }
 
-function getMissingColumns({ columns }: CsvHeader): ColumnName[] {
-  return REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
+function getMissingColumns(header: CsvHeader | undefined): ColumnName[] {
+  return REQUIRED_COLUMNS.filter((column) => !header || header.indexByColumn[column] < 0);
+}
+
+function assertNoRepeatedColumn({ titles, indexByColumn }: CsvHeader): void {
+  for (const title of Object.values(indexByColumn).flatMap((index) => titles[index] ?? [])) {
+    const equalTitles = titles.filter((other) => other.toLowerCase() === title.toLowerCase());
+    if (equalTitles.length > 1) {
+      throw new CsvFileError(`There are two ${title} columns. Rename or remove one.`);
+    }
+  }
 }
 
 /** Tries each delimiter, because a title above the header defeats Papa Parse's own detection. */
 export function findCsvHeader(text: string): CsvHeader {
-  const [header] = DELIMITERS.flatMap((delimiter) => getHeaderCandidates(text, delimiter)).sort(
-    (left, right) => getMissingColumns(left).length - getMissingColumns(right).length,
-  );
-  const missingColumns = header ? getMissingColumns(header) : REQUIRED_COLUMNS;
-  if (!header || missingColumns.length > 0) {
-    const titles = missingColumns.map(capitalizeText).join(", ");
-    throw new CsvFileError(`The header row needs the columns Device, Site and Placed. Not found: ${titles}.`);
+  let header: CsvHeader | undefined;
+  for (const candidate of DELIMITERS.flatMap((delimiter) => getHeaderCandidates(text, delimiter))) {
+    if (getMissingColumns(candidate).length < getMissingColumns(header).length) header = candidate;
   }
 
-  const repeatedColumn = header.columns.find(
-    (column, index) => column && header.columns.indexOf(column) < index,
-  );
-  if (repeatedColumn) {
-    throw new CsvFileError(`There are two ${capitalizeText(repeatedColumn)} columns. Rename or remove one.`);
+  const missingTitles = getMissingColumns(header).map(capitalizeText).join(", ");
+  if (!header || missingTitles !== "") {
+    throw new CsvFileError(
+      `The header row needs the columns Device, Site and Placed. Not found: ${missingTitles}.`,
+    );
   }
+  assertNoRepeatedColumn(header);
   return header;
+}
+
+/** The titles of the columns whose content is not imported. */
+export function getIgnoredTitles({ titles, indexByColumn }: CsvHeader): string[] {
+  const usedIndexes = Object.values(indexByColumn);
+  return titles.filter(
+    (title, index) =>
+      title !== "" && !usedIndexes.includes(index) && !DERIVED_TITLES.includes(title.toLowerCase()),
+  );
 }

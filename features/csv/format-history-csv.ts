@@ -1,14 +1,16 @@
 import { formatISO } from "date-fns/formatISO";
+import { getUnixTime } from "date-fns/getUnixTime";
 import { unparse } from "papaparse";
 
 import type { PlacementEntry } from "@/features/placements/api/get-placements";
 import { getRegion, getSite, SIDE_LABELS } from "@/features/sites/catalogue";
 import { TRACK_LABELS } from "@/features/tracks/tracks.utils";
-import { getElapsedMs, HOUR_MS } from "@/shared/utils/instant";
 
 import { FORMULA_PATTERN } from "./formula-escape";
 
 const HEADER = ["Device", "Site", "Side", "Region", "Placed", "Removed", "Wear hours", "Note"];
+
+const SECONDS_PER_HOUR = 3600;
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -22,7 +24,7 @@ function formatRow({ trackId, siteId, placedAt, removedAt, note }: PlacementEntr
     getRegion(site.regionId).label,
     formatISO(placedAt),
     removedAt ? formatISO(removedAt) : "",
-    removedAt ? (getElapsedMs(placedAt, removedAt) / HOUR_MS).toFixed(1) : "",
+    removedAt ? ((getUnixTime(removedAt) - getUnixTime(placedAt)) / SECONDS_PER_HOUR).toFixed(1) : "",
     note,
   ];
 }

@@ -6,7 +6,8 @@ export type CalendarDate = { year: number; monthIndex: number; day: number };
 
 const MONTH_NAMES =
   "january february march april may june july august september october november december".split(" ");
-const MIN_YEAR = 1900;
+/** "26-12-20" is written with the year first or last, depending on the country. */
+const UNCLEAR_YEAR_POSITION = /^\d{2}-\d{2}-\d{2}$/;
 
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)(?: of)?/;
@@ -33,12 +34,13 @@ function parseMonthIndex(token: string): number {
 function createDate(yearToken: string, monthToken: string, dayToken: string): CalendarDate | null {
   const year = Number(yearToken.length === 2 ? `20${yearToken}` : yearToken);
   const date = { year, monthIndex: parseMonthIndex(monthToken), day: Number(dayToken) };
-  const isYearValid = year >= MIN_YEAR && yearToken.length <= 4;
+  const isYearValid = yearToken.length === 2 || yearToken.length === 4;
   return isYearValid && isExists(date.year, date.monthIndex, date.day) ? date : null;
 }
 
 /** `text` is in lower case. `dateOrder` applies only to a numeric date that ends with its year. */
 export function parseCalendarDate(text: string, dateOrder: DateOrder): CalendarDate | null {
+  if (UNCLEAR_YEAR_POSITION.test(text)) return null;
   const [first, second, third, ...rest] = splitDate(text);
   if (!first || !second || !third || rest.length > 0) return null;
   if (!isNumeric(first)) return createDate(third, first, second);

@@ -11,9 +11,11 @@ export type ParsedDateTime = { instant: Instant; hasTime: boolean };
 /** `offsetMinutes` is null for local time. */
 type TimeOfDay = { hours: number; minutes: number; seconds: number; offsetMinutes: number | null };
 
-/** The separator before "13:30" or "1 pm". */
-const TIME_SEPARATOR = /(?:t|,? (?:at )?)(?=\d{1,2}(?::\d{2}|(?:\.\d{2})? ?[ap]\.?m|\.\d{2}$))/;
+/** "t", a comma, a space or " at ", when followed by a time such as "13:30", "1 pm" or "13.30". */
+const TIME_SEPARATOR = /(?:t|,|,? (?:at )?)(?=\d{1,2}(?::\d{2}|(?:\.\d{2})? ?[ap]\.?m|\.\d{2}$))/;
+/** Captures hours, minutes, seconds, "a" or "p", and the remaining text. */
 const TIME_PATTERN = /^(\d{1,2})(?:[:.]([0-5]\d))?(?::([0-5]\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(.*)$/;
+/** Matches "", "z", "utc", "+05:30" or "gmt+1", and captures sign, hours and minutes. */
 const OFFSET_PATTERN = /^(?:z|utc|gmt)?(?:([+-])(1[0-4]|0?\d)(?::?([0-5]\d))?)?$/;
 
 function parseHours(hourText: string | undefined, meridiem: string | undefined): number | null {

@@ -14,8 +14,8 @@ function getLocalDayKey({ trackId, siteId, placedAt }: StoredPlacementKey): stri
  * Returns a predicate for rows that are already stored: same device, site and minute. A row without a
  * time matches by day, because its default time can differ between two imports.
  */
-export function createStoredPlacementMatcher(stored: StoredPlacementKey[]): (row: ImportRow) => boolean {
-  const minuteKeys = new Set(stored.map(getMinuteKey));
-  const dayKeys = new Set(stored.map(getLocalDayKey));
-  return (row) => (row.hasTime ? minuteKeys.has(getMinuteKey(row)) : dayKeys.has(getLocalDayKey(row)));
+export function createStoredPlacementMatcher(storedKeys: StoredPlacementKey[]): (row: ImportRow) => boolean {
+  const minuteKeys = new Set(storedKeys.map(getMinuteKey));
+  const dayKeys = new Set(storedKeys.map(getLocalDayKey));
+  return (row) => (row.hasPlacedTime ? minuteKeys.has(getMinuteKey(row)) : dayKeys.has(getLocalDayKey(row)));
 }

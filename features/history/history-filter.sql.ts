@@ -1,4 +1,4 @@
-import { SITES } from "@/features/sites/catalogue";
+import { getRegion, SITES } from "@/features/sites/catalogue";
 import type { SqlValue } from "@/shared/database/database.types";
 
 import type { HistoryFilter } from "./history.types";
@@ -6,8 +6,11 @@ import type { HistoryFilter } from "./history.types";
 export type SqlCondition = { sql: string; parameters: SqlValue[] };
 
 const GLOB_WILDCARDS = "*?[";
+/** Keyboards differ in which one they type. */
+const APOSTROPHES = "'‘’";
 
 function createCharacterPattern(character: string): string {
+  if (APOSTROPHES.includes(character)) return `[${APOSTROPHES}]`;
   // A case mapping that changes the length, such as "ß" to "SS", cannot be part of a character class.
   const cases = [character, character.toLowerCase(), character.toUpperCase()];
   const variants = new Set(cases.filter((variant) => variant.length === character.length));
@@ -21,12 +24,14 @@ function createSubstringPattern(word: string): string {
 }
 
 function createWordCondition(word: string): SqlCondition {
-  const siteIds = SITES.filter(({ label }) => label.toLowerCase().includes(word.toLowerCase())).map(
-    ({ id }) => id,
+  const matchingSites = SITES.filter(({ label, regionId }) =>
+    `${label} ${getRegion(regionId).label}`.toLowerCase().includes(word.toLowerCase()),
   );
+  // An accented letter is stored as one code point or as two, depending on its source.
+  const notePatterns = [word.normalize("NFC"), word.normalize("NFD")].map(createSubstringPattern);
   return {
-    sql: "(note GLOB ? OR siteId IN (SELECT site.value FROM json_each(?) AS site))",
-    parameters: [createSubstringPattern(word), JSON.stringify(siteIds)],
+    sql: "(note GLOB ? OR note GLOB ? OR siteId IN (SELECT site.value FROM json_each(?) AS site))",
+    parameters: [...notePatterns, JSON.stringify(matchingSites.map(({ id }) => id))],
   };
 }
 
@@ -37,7 +42,7 @@ export function joinConditions(conditions: SqlCondition[]): SqlCondition {
   };
 }
 
-/** Each word of `searchText` must occur in the site's label or in the note. */
+/** Each word of `searchText` must occur in the site's label, its region's label or the note. */
 export function createFilterCondition({ trackId, siteId, searchText }: HistoryFilter): SqlCondition {
   const conditions: SqlCondition[] = [{ sql: "trackId = ?", parameters: [trackId] }];
   if (siteId !== null) conditions.push({ sql: "siteId = ?", parameters: [siteId] });

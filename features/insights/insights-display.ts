@@ -1,4 +1,4 @@
-import { USAGE_SCALE } from "@/shared/constants/theme";
+import { USAGE_SCALES, type UsageColors } from "@/shared/constants/theme";
 import { formatCount, formatNumber, formatShortDuration } from "@/shared/utils/text-format";
 
 import type { Insights } from "./insights.types";
@@ -6,7 +6,7 @@ import type { Insights } from "./insights.types";
 type Metric = { label: string; value: string; explanation: string };
 
 /** `colors` is undefined for an unused site. */
-type SiteUsage = { useCount: number; colors: (typeof USAGE_SCALE)[number] | undefined };
+type SiteUsage = { useCount: number; colors: UsageColors | undefined };
 
 const NO_VALUE = "–";
 
@@ -35,9 +35,10 @@ export function getSiteUsage(
 ): SiteUsage {
   const useCount = useCountBySiteId.get(siteId) ?? 0;
   if (useCount === 0) return { useCount, colors: undefined };
-  const scaleMax = Math.max(USAGE_SCALE.length, ...useCountBySiteId.values());
-  const level = Math.ceil((useCount / scaleMax) * USAGE_SCALE.length);
-  return { useCount, colors: USAGE_SCALE[colorScheme === "light" ? level - 1 : USAGE_SCALE.length - level] };
+  const scale = USAGE_SCALES[colorScheme];
+  const scaleMax = Math.max(scale.length, ...useCountBySiteId.values());
+  const level = Math.ceil((useCount / scaleMax) * scale.length);
+  return { useCount, colors: scale[level - 1] };
 }
 
 /** The length of a region's bar, as a fraction of the longest. */

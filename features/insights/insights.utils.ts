@@ -67,7 +67,7 @@ export function computeInsights(
     useCountBySiteId,
     leftCount: countUses((site) => site.side === "L"),
     rightCount: countUses((site) => site.side === "R"),
-    regionUsage: regionUsage.sort((left, right) => right.useCount - left.useCount),
+    regionUsage: regionUsage.sort((first, second) => second.useCount - first.useCount),
     recentWear: finishedWear.slice(-RECENT_WEAR_COUNT),
   };
 }

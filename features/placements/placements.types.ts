@@ -10,6 +10,9 @@ export type PlacementInput = {
   note: string;
 };
 
+/** The fields that can be entered wrongly. The site is chosen from the catalogue. */
+export type PlacementEntryFields = Omit<PlacementInput, "siteId">;
+
 export type StoredPlacement = PlacementInput & {
   id: string;
   trackId: TrackId;
@@ -26,4 +29,4 @@ export type PlacementRecord = (StoredPlacement & { deleted: false }) | Tombstone
 export type Placement = StoredPlacement & { removedAt: Instant | null };
 
 /** User-facing messages, by field. */
-export type PlacementErrors = Partial<Record<keyof PlacementInput, string>>;
+export type PlacementErrors = Partial<Record<keyof PlacementEntryFields, string>>;

@@ -1,7 +1,9 @@
-import { findSite } from "@/features/sites/catalogue";
+import * as v from "valibot";
+
+import { siteIdSchema } from "@/features/sites/catalogue";
 import { getElapsedMs, type Instant, MINUTE_MS } from "@/shared/utils/instant";
 
-import type { PlacementErrors, PlacementInput } from "./placements.types";
+import type { PlacementEntryFields, PlacementErrors, PlacementInput } from "./placements.types";
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -20,7 +22,7 @@ export function getNoteLength(note: string): number {
  * editable after the device clock is set back.
  */
 export function validatePlacement(
-  input: PlacementInput,
+  input: PlacementEntryFields,
   now: Instant,
   stored?: PlacementInput,
 ): PlacementErrors {
@@ -31,7 +33,6 @@ export function validatePlacement(
   }
 
   const errors: PlacementErrors = {};
-  if (!findSite(input.siteId)) errors.siteId = "Choose a site";
   if (input.placedAt < MIN_PLACED_AT) errors.placedAt = "Check the year";
   if (exceedsFutureLimit("placedAt")) errors.placedAt = FUTURE_TIME_MESSAGE;
   if (exceedsFutureLimit("manualRemovedAt")) {
@@ -50,6 +51,7 @@ export function hasErrors(errors: PlacementErrors): boolean {
 }
 
 export function assertValidPlacement(input: PlacementInput, now: Instant, stored?: PlacementInput): void {
+  v.assert(siteIdSchema, input.siteId);
   const errors = validatePlacement(input, now, stored);
   if (hasErrors(errors)) throw new Error(`Invalid placement fields: ${JSON.stringify(errors)}`);
 }

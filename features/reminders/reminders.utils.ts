@@ -50,7 +50,7 @@ export function getTrackReminders(track: Track, placedAt: Instant, now: Instant)
 
   return reminders
     .filter(({ fireAt }) => fireAt > now)
-    .sort((left, right) => compareInstants(left.fireAt, right.fireAt))
+    .sort((first, second) => compareInstants(first.fireAt, second.fireAt))
     .map(({ fireAt, text }) => ({
       trackId: track.id,
       fireAt,

@@ -13,8 +13,8 @@ function isCandidate(status: SiteStatus): boolean {
 }
 
 /** Never-used sites first. The sort is stable, so ties keep catalogue order. */
-function compareByLastUse(left: SiteStatus, right: SiteStatus): number {
-  return compareInstants(left.lastPlacedAt ?? "", right.lastPlacedAt ?? "");
+function compareByLastUse(first: SiteStatus, second: SiteStatus): number {
+  return compareInstants(first.lastPlacedAt ?? "", second.lastPlacedAt ?? "");
 }
 
 /**

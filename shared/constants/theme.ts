@@ -70,13 +70,17 @@ export const REGION_GRADIENTS = {
   flank: ["#B4C0D3", "#55657E"],
 } as const satisfies Record<string, Gradient>;
 
-/** From least to most used on a light background, and the reverse on a dark one. */
-export const USAGE_SCALE = [
+export type UsageColors = { fill: string; text: string };
+
+const LIGHT_USAGE_SCALE: UsageColors[] = [
   { fill: "#DCE0FF", text: LIGHT_COLORS.onZone },
   { fill: "#B2B9FF", text: LIGHT_COLORS.onZone },
   { fill: "#6558E8", text: LIGHT_COLORS.onFill },
   { fill: "#432DD7", text: LIGHT_COLORS.onFill },
-] as const;
+];
+
+/** From least to most used. The most used color contrasts most with the background. */
+export const USAGE_SCALES = { light: LIGHT_USAGE_SCALE, dark: [...LIGHT_USAGE_SCALE].reverse() };
 
 /** One family per weight: Android does not apply `fontWeight` to a font loaded at run time. */
 export const FONT_FAMILIES = {

@@ -30,9 +30,9 @@ export function isInstant(value: string): boolean {
   return value.length === EPOCH_INSTANT.length && new Date(value).toJSON() === value;
 }
 
-export function compareInstants(left: Instant, right: Instant): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
+export function compareInstants(first: Instant, second: Instant): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 export function truncateToMinute(instant: Instant): string {

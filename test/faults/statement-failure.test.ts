@@ -10,7 +10,8 @@ import { importCsvText } from "../import-csv";
 import { createTestDatabase, getTableRows, insertTestPlacement } from "../test-database";
 import { completeTestOnboarding } from "../test-services";
 
-const LARGE_CSV = `Device,Site,Placed${"\nPump,Left upper thigh,2027-01-05".repeat(1200)}`;
+const CSV_ROWS = Array.from({ length: 1200 }, (_, index) => `Pump,Left upper thigh,2027-01-05,${index}`);
+const LARGE_CSV = ["Device,Site,Placed,Note", ...CSV_ROWS].join("\n");
 
 const WRITES = {
   createPlacement: (database) => insertTestPlacement(database),

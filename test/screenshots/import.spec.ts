@@ -2,7 +2,7 @@ import { defineMainScenario } from "./capture";
 
 const SPREADSHEET = `My sites
 
-Device;Site;Placed;Note
+Device;Site;Placed;Note;Lot number
 Pump;Left upper abdomen;06/01/2027 8:30;
 Pump;Right lower back;03/04/2026 9:00;Fine
 Sensor;Left tricep;05/04/2026;

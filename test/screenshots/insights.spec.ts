@@ -14,6 +14,19 @@ defineMainScenario("insights", async (preview, captureScreen) => {
   await captureScreen("history-one-site");
 });
 
+defineScenario("one very long wear", async (preview, captureScreen) => {
+  await preview.openWithJournal("Empty");
+  for (const date of ["2026-10-20", "2026-12-30", "2027-01-02", "2027-01-04"]) {
+    await preview.pressButton(/^Suggestion 1/);
+    await preview.fillField("Placed date", date);
+    await preview.pressButton("Confirm");
+    await preview.pressButton("Dismiss message");
+  }
+  await preview.pressTab("Insights");
+  await scrollToEnd(preview);
+  await captureScreen("insights-long-wear");
+});
+
 defineScenario("insights by journal size", async (preview, captureScreen) => {
   await preview.openWithJournal("Empty");
   await captureScreen("home-empty");

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 
 import { closeTestDatabases, getTrackHistory } from "../test-database";
 import { createSyncDevice, getRemoteContents, syncDevices } from "../test-devices";
+
 import { SyncSimulation } from "./sync-simulation";
 import { USER_WRITES } from "./user-writes";
 import { getSyncedRows } from "./write-history";

@@ -4,6 +4,7 @@ import { rebindAccount } from "@/features/sync/api/rebind-account";
 import { createCloudKitSyncStore } from "@/features/sync/cloudkit/create-cloudkit-sync-store";
 
 import { createSyncDevice, syncDevices } from "../test-devices";
+
 import { pickItem, USER_WRITES } from "./user-writes";
 import { getSyncedRows, WriteHistory } from "./write-history";
 

@@ -8,5 +8,7 @@ import { formatHistoryCsv } from "../format-history-csv";
 export async function getHistoryCsv(reader: SqlReader): Promise<string | null> {
   const placements = [...(await getPlacements(reader, "pump")), ...(await getPlacements(reader, "cgm"))];
   if (placements.length === 0) return null;
-  return formatHistoryCsv(placements.sort((left, right) => compareInstants(left.placedAt, right.placedAt)));
+  return formatHistoryCsv(
+    placements.sort((first, second) => compareInstants(first.placedAt, second.placedAt)),
+  );
 }

@@ -58,6 +58,7 @@ it("keeps the file order of rows with equal times", async () => {
 
 it.each([
   ["2027-01-05 08:00", null],
+  ["2027-01-05", null],
   ["2027-01-05 07:00", "2027-01-05T12:00:00.000Z"],
 ])("with the next row at 08:00, stores Removed %s as manualRemovedAt %s", async (removed, expected) => {
   await importCsvText(
@@ -81,7 +82,7 @@ it("reports progress after each batch", async () => {
 
   await importCsvText(
     database,
-    createCsv(...Array(1000).fill("Pump,Left upper thigh,2027-01-05")),
+    createCsv(...Array.from({ length: 1000 }, (_, index) => `Pump,Left upper thigh,2027-01-05,,${index}`)),
     onProgress,
   );
 

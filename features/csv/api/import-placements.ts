@@ -7,6 +7,7 @@ import { addDuration, getCurrentInstant, type Instant } from "@/shared/utils/ins
 import { clearDerivedRemovals } from "../clear-derived-removals";
 import type { ImportRow } from "../csv.types";
 import { createStoredPlacementMatcher } from "../stored-placement-matcher";
+
 import { getStoredPlacementKeys } from "./get-stored-placement-keys";
 
 const BATCH_SIZE = 500;
@@ -42,10 +43,10 @@ export function importPlacements(
 ): Promise<number> {
   return database.runTransaction("edit", async (transaction) => {
     const now = getCurrentInstant();
-    const stored = await getStoredPlacementKeys(transaction);
-    const isStored = createStoredPlacementMatcher(stored);
+    const storedKeys = await getStoredPlacementKeys(transaction);
+    const isStored = createStoredPlacementMatcher(storedKeys);
     const unstoredRows = rows.filter((row) => !isStored(row));
-    const newRows = clearDerivedRemovals(unstoredRows, stored);
+    const newRows = clearDerivedRemovals(unstoredRows, storedKeys);
 
     for (let offset = 0; offset < newRows.length; offset += BATCH_SIZE) {
       const batch = newRows.slice(offset, offset + BATCH_SIZE);

@@ -1,5 +1,6 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
 
+import { useTrackSelection } from "@/features/tracks/components/TrackSelectionProvider";
 import { ActionButton } from "@/shared/components/ActionButton";
 import { InlineError } from "@/shared/components/InlineError";
 import { MessageCard } from "@/shared/components/MessageCard";
@@ -14,15 +15,16 @@ import { formatCount } from "@/shared/utils/text-format";
 import { importPlacements } from "../api/import-placements";
 import type { CsvFile } from "../api/pick-csv-file";
 import type { StoredPlacementKey } from "../csv.types";
+import { type ImportAnswers, useImportPlan } from "../hooks/use-import-plan";
+
 import { DateOrderQuestion } from "./DateOrderQuestion";
 import { ImportRowDetails } from "./ImportRowDetails";
 import { ImportSummary } from "./ImportSummary";
 import { SiteMappingList } from "./SiteMappingList";
-import { type ImportAnswers, useImportPlan } from "../hooks/use-import-plan";
 
 type Props = {
   file: CsvFile;
-  stored: StoredPlacementKey[];
+  storedKeys: StoredPlacementKey[];
   onChooseFile: () => void;
   onImported: (importedCount: number) => void;
 };
@@ -30,8 +32,9 @@ type Props = {
 const FAILURE_MESSAGE =
   "Couldn't import, so nothing was added. Check that your phone has free space, then try again.";
 
-export function ImportPreview({ file, stored, onChooseFile, onImported }: Props): ReactNode {
+export function ImportPreview({ file, storedKeys, onChooseFile, onImported }: Props): ReactNode {
   const { database } = useServices();
+  const { selectTrack } = useTrackSelection();
   const [answers, setAnswers] = useState<ImportAnswers>({
     dateOrder: file.dateOrder,
     siteMappings: new Map(),
@@ -39,11 +42,12 @@ export function ImportPreview({ file, stored, onChooseFile, onImported }: Props)
   const [progress, setProgress] = useState(0);
   // Deferred, so that an answer is displayed before a large file is planned again.
   const plannedAnswers = useDeferredValue(answers);
-  const plan = useImportPlan(file, stored, plannedAnswers);
+  const plan = useImportPlan(file, storedKeys, plannedAnswers);
   const newRows = plan?.newRows ?? [];
-  const { isSubmitted, hasFailed, submitForm } = useSubmit(() =>
-    importPlacements(database, newRows, setProgress).then(onImported),
-  );
+  const { isSubmitted, hasFailed, submitForm } = useSubmit(async () => {
+    onImported(await importPlacements(database, newRows, setProgress));
+    if (newRows[0]) selectTrack(newRows[0].trackId);
+  });
 
   if (isSubmitted) {
     return (
@@ -75,7 +79,7 @@ export function ImportPreview({ file, stored, onChooseFile, onImported }: Props)
         )}
         {plan && (
           <>
-            <ImportSummary plan={plan} />
+            <ImportSummary plan={plan} ignoredTitles={file.ignoredTitles} />
             <SiteMappingList
               names={plan.unknownSiteNames}
               value={answers.siteMappings}

@@ -7,6 +7,7 @@ import { SPACING } from "@/shared/constants/theme";
 
 import type { ImportPlan, RowError } from "../csv.types";
 import { formatRowNumbers } from "../format-row-numbers";
+
 import { ExpandableList } from "./ExpandableList";
 
 type Props = { plan: ImportPlan };
@@ -25,7 +26,7 @@ export function ImportRowDetails({ plan: { errors, presentRowNumbers } }: Props)
       {presentRowNumbers.length > 0 && (
         <TitledCard
           title="Already present"
-          description="Your journal has a placement with the same device, site and time, so these are skipped."
+          description="These are skipped: your journal or an earlier row has the same device, site and time."
         >
           <AppText variant="captionStrong">
             {presentRowNumbers.length === 1 ? "Row" : "Rows"} {formatRowNumbers(presentRowNumbers)}

@@ -11,10 +11,11 @@ import { useExclusiveAction } from "@/shared/hooks/use-exclusive-action";
 import { useServices } from "@/shared/services/services-context";
 import { formatCount } from "@/shared/utils/text-format";
 
-import { ImportInstructions } from "./ImportInstructions";
-import { ImportPreview } from "./ImportPreview";
 import { getStoredPlacementKeys } from "../api/get-stored-placement-keys";
 import { type CsvPickResult, pickCsvFile } from "../api/pick-csv-file";
+
+import { ImportInstructions } from "./ImportInstructions";
+import { ImportPreview } from "./ImportPreview";
 
 type ImportStep = CsvPickResult | { importedCount: number } | null;
 
@@ -78,11 +79,11 @@ function ImportFlow(): ReactNode {
   }
   return (
     <QueryBoundary query={storedQuery}>
-      {(stored) => (
+      {(storedKeys) => (
         <ImportPreview
           key={step.file.pickedAt}
           file={step.file}
-          stored={stored}
+          storedKeys={storedKeys}
           onChooseFile={chooseFile}
           onImported={(importedCount) => setStep({ importedCount })}
         />

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
-import { AppText } from "@/shared/components/AppText";
 import { Card } from "@/shared/components/Card";
 import { Divider } from "@/shared/components/Divider";
+import { InlineMessage } from "@/shared/components/InlineMessage";
 import { MetricRow } from "@/shared/components/MetricRow";
 import { formatInstant } from "@/shared/utils/date-format";
-import { formatNumber } from "@/shared/utils/text-format";
+import { formatCount, formatNumber } from "@/shared/utils/text-format";
 
 import type { ImportPlan, ImportRow } from "../csv.types";
 
-type Props = { plan: ImportPlan };
+type Props = { plan: ImportPlan; ignoredTitles: string[] };
 
 function describeNewRows(rows: ImportRow[]): string {
   const times = rows.map(({ placedAt }) => placedAt).sort();
@@ -20,7 +20,8 @@ function describeNewRows(rows: ImportRow[]): string {
   return `New placements: ${[...dates].join(" to ")}`;
 }
 
-export function ImportSummary({ plan: { newRows, presentRowNumbers, errors } }: Props): ReactNode {
+export function ImportSummary({ plan, ignoredTitles }: Props): ReactNode {
+  const { newRows, presentRowNumbers, unmappedRowCount, errors } = plan;
   const metrics = [
     { label: "New", value: formatNumber(newRows.length) },
     { label: "Already present", value: formatNumber(presentRowNumbers.length) },
@@ -30,9 +31,22 @@ export function ImportSummary({ plan: { newRows, presentRowNumbers, errors } }: 
     <Card>
       <MetricRow metrics={metrics} />
       <Divider />
-      <AppText variant="caption" color="textSecondary" align="center">
-        {describeNewRows(newRows)}
-      </AppText>
+      <InlineMessage icon="calendar-outline" message={describeNewRows(newRows)} />
+      {unmappedRowCount > 0 && (
+        <InlineMessage
+          icon="help-circle"
+          color="warning"
+          message={`Match your site names below to include ${formatCount(unmappedRowCount, "more row")}`}
+        />
+      )}
+      {ignoredTitles.length > 0 && (
+        <InlineMessage
+          icon="information-circle"
+          color="warning"
+          numberOfLines={4}
+          message={`Columns that won't be imported: ${ignoredTitles.join(", ")}`}
+        />
+      )}
     </Card>
   );
 }

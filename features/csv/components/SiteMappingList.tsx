@@ -7,6 +7,7 @@ import { TitledCard } from "@/shared/components/TitledCard";
 import { formatCount } from "@/shared/utils/text-format";
 
 import type { SiteMappings, UnknownSiteName } from "../csv.types";
+
 import { ExpandableList } from "./ExpandableList";
 import { SiteMappingSheet } from "./SiteMappingSheet";
 

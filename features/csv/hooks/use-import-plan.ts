@@ -11,16 +11,16 @@ export type ImportAnswers = { dateOrder: DateOrder | null; siteMappings: SiteMap
 /** Null until the date order is known. Each stage runs again only when its own inputs change. */
 export function useImportPlan(
   { rows, pickedAt: now }: CsvFile,
-  stored: StoredPlacementKey[],
+  storedKeys: StoredPlacementKey[],
   { dateOrder, siteMappings }: ImportAnswers,
 ): ImportPlan | null {
-  const isStored = useMemo(() => createStoredPlacementMatcher(stored), [stored]);
+  const isStored = useMemo(() => createStoredPlacementMatcher(storedKeys), [storedKeys]);
   const parsedRows = useMemo(
     () => dateOrder && rows.map((row) => parseRow(row, dateOrder, now)),
     [rows, dateOrder, now],
   );
   return useMemo(
-    () => parsedRows && createImportPlan(parsedRows, { siteMappings, isStored, now }),
-    [parsedRows, siteMappings, isStored, now],
+    () => parsedRows && createImportPlan(parsedRows, { siteMappings, isStored }),
+    [parsedRows, siteMappings, isStored],
   );
 }

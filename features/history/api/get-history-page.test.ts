@@ -54,6 +54,8 @@ it.each([
   ["right", "", false],
   ["abdomen tape", "Extra Tape", true],
   ["CAFÉ", "at the café", true],
+  ["café", "cafe\u0301", true],
+  ["didn't", "Didn’t stick", true],
   ["übung", "ÜBUNG", true],
   ["БАССЕЙН", "бассейн", true],
   ["straße", "Straße", true],

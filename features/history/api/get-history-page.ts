@@ -7,6 +7,7 @@ import type { Instant } from "@/shared/utils/instant";
 
 import { createFilterCondition, joinConditions } from "../history-filter.sql";
 import type { HistoryFilter, HistoryPage } from "../history.types";
+
 import { getMonthSummaries } from "./get-month-summaries";
 
 /** `cursor` is the last placement of the previous page. */

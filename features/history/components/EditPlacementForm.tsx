@@ -27,9 +27,10 @@ import { useServices } from "@/shared/services/services-context";
 import { formatRelativeDayAndTime } from "@/shared/utils/date-format";
 import { hasChangedValues } from "@/shared/utils/has-changed-values";
 
+import { usePlacementDraft } from "../hooks/use-placement-draft";
+
 import { RemovalField } from "./RemovalField";
 import { SiteField } from "./SiteField";
-import { usePlacementDraft } from "../hooks/use-placement-draft";
 
 type Props = { placement: Placement };
 

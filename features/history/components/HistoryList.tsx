@@ -13,6 +13,7 @@ import { formatInstant } from "@/shared/utils/date-format";
 import { formatCount } from "@/shared/utils/text-format";
 
 import type { HistoryFilter, HistoryItem, HistoryPage } from "../history.types";
+
 import { HistoryRow } from "./HistoryRow";
 
 type Props = { page: HistoryPage; onEndReached: (() => void) | undefined };

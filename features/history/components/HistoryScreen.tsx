@@ -12,9 +12,10 @@ import { SpacedRow } from "@/shared/components/SpacedRow";
 import { TextButton } from "@/shared/components/TextButton";
 import { SPACING } from "@/shared/constants/theme";
 
+import { useHistoryPages } from "../hooks/use-history-pages";
+
 import { HistoryList } from "./HistoryList";
 import { SearchField } from "./SearchField";
-import { useHistoryPages } from "../hooks/use-history-pages";
 
 export function HistoryScreen(): ReactNode {
   const { siteId } = useLocalSearchParams<{ siteId?: string }>();

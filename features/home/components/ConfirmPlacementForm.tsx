@@ -51,7 +51,7 @@ export function ConfirmPlacementForm({ track, site, onSaved, onCancel }: Props):
   const [pickedTime, setPickedTime] = useState<Instant | null>(null);
   const [note, setNote] = useState("");
   const placedAt = pickedTime ?? now;
-  const errors = validatePlacement({ siteId: site.id, placedAt, manualRemovedAt: null, note }, now);
+  const errors = validatePlacement({ placedAt, manualRemovedAt: null, note }, now);
 
   const { isSubmitted, hasFailed, submitForm } = useSubmit(async () => {
     const input = { trackId: track.id, siteId: site.id, placedAt: pickedTime ?? getCurrentInstant(), note };

@@ -14,6 +14,7 @@ import { RADII, SPACING } from "@/shared/constants/theme";
 import type { Instant } from "@/shared/utils/instant";
 
 import { getCardContent } from "../current-site-card.utils";
+
 import { WearRing } from "./WearRing";
 
 type Props = { track: Track; latestPlacement: Placement | null; now: Instant };

@@ -15,6 +15,7 @@ import { useTheme } from "@/shared/hooks/use-theme";
 import type { Instant } from "@/shared/utils/instant";
 
 import { getZoneLabel, getZoneMarkers } from "../home.utils";
+
 import { HeatmapLegend } from "./HeatmapLegend";
 
 type Props = {

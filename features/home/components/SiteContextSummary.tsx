@@ -9,8 +9,9 @@ import { Badge } from "@/shared/components/Badge";
 import { InlineMessage } from "@/shared/components/InlineMessage";
 import type { Instant } from "@/shared/utils/instant";
 
-import { LastSiteNote } from "./LastSiteNote";
 import { BAND_LABELS, formatLastUse } from "../home.utils";
+
+import { LastSiteNote } from "./LastSiteNote";
 
 type Props = { site: Site; snapshot: RotationSnapshot; now: Instant };
 

@@ -3,6 +3,7 @@ import { DAY_MS } from "@/shared/utils/instant";
 import { createTestDatabase, insertTestPlacement } from "@/test/test-database";
 
 import { getMetrics } from "../insights-display";
+
 import { getInsights } from "./get-insights";
 
 let database;

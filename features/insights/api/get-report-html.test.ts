@@ -34,6 +34,24 @@ it("lists only the placements in the range", async () => {
   expect((await getThirtyDayReport()).match(/Note \w+/g)).toEqual(["Note inside"]);
 });
 
+describe("with two placements on one site", () => {
+  beforeEach(async () => {
+    await insertTestPlacement(database, { placedAt: getPastInstant({ days: 3 }) });
+    await insertTestPlacement(database);
+  });
+
+  it.each(["2</strong>Placements", "3d</strong>Typical wear", "50%</strong>After full rest"])(
+    "includes the metric %s",
+    async (expected) => {
+      expect(await getThirtyDayReport()).toContain(expected);
+    },
+  );
+
+  it("draws the use count on one zone", async () => {
+    expect((await getThirtyDayReport()).match(/\d+<\/text>/g)).toEqual(["2</text>"]);
+  });
+});
+
 it("escapes markup in a note", async () => {
   await insertTestPlacement(database, { note: '<img src="x"> & more' });
 

@@ -8,8 +8,9 @@ import type { Instant } from "@/shared/utils/instant";
 
 import { getRangeStart } from "../insights-ranges";
 import type { InsightsRange } from "../insights.types";
-import { getInsights } from "./get-insights";
 import { renderReport, type TrackReport } from "../report/render-report";
+
+import { getInsights } from "./get-insights";
 
 export async function getReportHtml(reader: SqlReader, range: InsightsRange, now: Instant): Promise<string> {
   const since = getRangeStart(range, now);

@@ -15,6 +15,7 @@ import { getCurrentInstant } from "@/shared/utils/instant";
 
 import { getInsights } from "../api/get-insights";
 import { DEFAULT_RANGE, getRangeStart, INSIGHTS_RANGES } from "../insights-ranges";
+
 import { MetricsCard } from "./MetricsCard";
 import { RegionUsageCard } from "./RegionUsageCard";
 import { ShareReportButton } from "./ShareReportButton";

@@ -11,53 +11,73 @@ import { formatLongDuration } from "@/shared/utils/text-format";
 
 import type { FinishedWear } from "../insights.types";
 
-type Props = { wear: FinishedWear[]; targetWearMs: number };
+type Props = { recentWear: FinishedWear[]; targetWearMs: number };
 
 const PLOT_HEIGHT = 130;
-const CHART_HEIGHT = PLOT_HEIGHT + 36;
+const TOP_LABEL_HEIGHT = 20;
+const DATE_LABEL_HEIGHT = 22;
+const CHART_HEIGHT = TOP_LABEL_HEIGHT + PLOT_HEIGHT + DATE_LABEL_HEIGHT;
 const Y_AXIS_WIDTH = 30;
 /** The chart inserts this gap between the axis labels and the bars. */
 const Y_AXIS_GAP = 10;
 const SECTION_COUNT = 4;
-const MAX_BAR_WIDTH = 32;
+const MAX_SLOT_WIDTH = 56;
+const BAR_WIDTH_FRACTION = 0.6;
 const MAX_DATE_LABEL_COUNT = 4;
-const DATE_LABEL_WIDTH = 60;
 
-function describeWear(wear: FinishedWear[]): string {
-  return wear
+function describeWear(recentWear: FinishedWear[]): string {
+  return recentWear
     .map(({ placedAt, wearMs }) => `${formatInstant(placedAt, "monthDay")}: ${formatLongDuration(wearMs)}`)
     .join(". ");
 }
 
-export function WearChart({ wear, targetWearMs }: Props): ReactNode {
+/** Capped, so that one very long wear does not flatten the other bars. */
+function getAxisMaxDays(recentWear: FinishedWear[], targetWearMs: number): number {
+  const longestMs = Math.max(targetWearMs, ...recentWear.map(({ wearMs }) => wearMs));
+  const cappedDays = Math.min(longestMs, 2 * targetWearMs) / DAY_MS;
+  return Math.ceil(cappedDays / SECTION_COUNT) * SECTION_COUNT;
+}
+
+/** Labels the middle bar of each group, so that labels never overlap. */
+function hasDateLabel(index: number, barCount: number): boolean {
+  const groupSize = Math.ceil(barCount / MAX_DATE_LABEL_COUNT);
+  return index % groupSize === Math.floor((groupSize - 1) / 2);
+}
+
+function BarLabel({ text }: { text: string }): ReactNode {
+  return (
+    <AppText
+      variant="footnote"
+      color="textSecondary"
+      align="center"
+      allowFontScaling={false}
+      style={styles.barLabel}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+export function WearChart({ recentWear, targetWearMs }: Props): ReactNode {
   const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
-  const slotWidth = plotWidth / wear.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.6);
-  const maxDays = Math.max(targetWearMs, ...wear.map(({ wearMs }) => wearMs)) / DAY_MS;
-  const labelInterval = Math.ceil(wear.length / MAX_DATE_LABEL_COUNT);
+  const slotWidth = Math.min(MAX_SLOT_WIDTH, plotWidth / recentWear.length);
+  const barWidth = slotWidth * BAR_WIDTH_FRACTION;
+  const axisMaxDays = getAxisMaxDays(recentWear, targetWearMs);
 
-  const bars = wear.map(({ placedAt, wearMs }, index) => ({
-    value: wearMs / DAY_MS,
+  const bars = recentWear.map(({ placedAt, wearMs }, index) => ({
+    value: Math.min(wearMs / DAY_MS, axisMaxDays),
+    topLabelComponent: () =>
+      wearMs / DAY_MS > axisMaxDays && <BarLabel text={`${Math.floor(wearMs / DAY_MS)}d+`} />,
     labelComponent: () =>
-      index % labelInterval === Math.floor((labelInterval - 1) / 2) && (
-        <AppText
-          variant="footnote"
-          color="textSecondary"
-          align="center"
-          allowFontScaling={false}
-          style={styles.dateLabel}
-        >
-          {formatInstant(placedAt, "monthDay")}
-        </AppText>
-      ),
+      hasDateLabel(index, recentWear.length) && <BarLabel text={formatInstant(placedAt, "monthDay")} />,
   }));
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`Wear length chart. ${describeWear(wear)}`}
+      aria-label={`Wear length chart. ${describeWear(recentWear)}`}
       onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - Y_AXIS_WIDTH - Y_AXIS_GAP)}
       style={styles.chart}
     >
@@ -68,7 +88,10 @@ export function WearChart({ wear, targetWearMs }: Props): ReactNode {
           height={PLOT_HEIGHT}
           barWidth={barWidth}
           spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
+          initialSpacing={5}
+          minHeight={2}
+          yAxisExtraHeight={TOP_LABEL_HEIGHT}
+          allowFontScaling={false}
           endSpacing={0}
           barBorderTopLeftRadius={5}
           barBorderTopRightRadius={5}
@@ -76,7 +99,7 @@ export function WearChart({ wear, targetWearMs }: Props): ReactNode {
           gradientColor={GRADIENTS.activeTab[0]}
           frontColor={GRADIENTS.activeTab[1]}
           noOfSections={SECTION_COUNT}
-          maxValue={Math.ceil(maxDays / SECTION_COUNT) * SECTION_COUNT}
+          maxValue={axisMaxDays}
           yAxisLabelSuffix="d"
           yAxisLabelWidth={Y_AXIS_WIDTH}
           yAxisThickness={0}
@@ -103,5 +126,5 @@ export function WearChart({ wear, targetWearMs }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, overflow: "hidden" },
-  dateLabel: { width: DATE_LABEL_WIDTH, alignSelf: "center" },
+  barLabel: { width: 60, alignSelf: "center" },
 });

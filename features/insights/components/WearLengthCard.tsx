@@ -5,6 +5,7 @@ import { HOUR_MS } from "@/shared/utils/instant";
 import { formatLongDuration } from "@/shared/utils/text-format";
 
 import type { Insights } from "../insights.types";
+
 import { WearChart } from "./WearChart";
 
 type Props = { insights: Insights };
@@ -21,7 +22,7 @@ export function WearLengthCard({ insights: { recentWear, track } }: Props): Reac
       title="Wear length"
       description={`Your latest finished placements. The dashed line is your setting of ${formatLongDuration(targetWearMs)}.`}
     >
-      <WearChart wear={recentWear} targetWearMs={targetWearMs} />
+      <WearChart recentWear={recentWear} targetWearMs={targetWearMs} />
     </TitledCard>
   );
 }

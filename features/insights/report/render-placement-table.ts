@@ -7,7 +7,12 @@ import type { TrackId } from "@/features/tracks/tracks.types";
 import { TRACK_LABELS } from "@/features/tracks/tracks.utils";
 import { formatInstant } from "@/shared/utils/date-format";
 import type { Instant } from "@/shared/utils/instant";
-import { formatShortDuration } from "@/shared/utils/text-format";
+import { formatNumber, formatShortDuration } from "@/shared/utils/text-format";
+
+/** Bounds the time and memory of printing. It is 16 years of 3-day wear. */
+const MAX_ROW_COUNT = 2000;
+
+const TRUNCATION_NOTICE = `<p class="secondary">The latest ${formatNumber(MAX_ROW_COUNT)} are listed. The CSV export has them all.</p>`;
 
 /** The note is the only text in the report that the user wrote. */
 function renderRow(placement: PlacementEntry, now: Instant): string {
@@ -25,9 +30,13 @@ function renderRow(placement: PlacementEntry, now: Instant): string {
 /** `placements` are oldest first; the table is newest first. */
 export function renderPlacementTable(trackId: TrackId, placements: PlacementEntry[], now: Instant): string {
   if (placements.length === 0) return "";
-  const rows = placements.map((placement) => renderRow(placement, now)).reverse();
+  const rows = placements
+    .slice(-MAX_ROW_COUNT)
+    .map((placement) => renderRow(placement, now))
+    .reverse();
   return `
     <h2>${TRACK_LABELS[trackId]} placements</h2>
+    ${placements.length > MAX_ROW_COUNT ? TRUNCATION_NOTICE : ""}
     <table>
       <thead><tr><th>Date</th><th>Time</th><th>Site</th><th>Worn for</th><th>Note</th></tr></thead>
       <tbody>${rows.join("")}</tbody>

@@ -5,6 +5,7 @@ import { formatInstant } from "@/shared/utils/date-format";
 import type { Instant } from "@/shared/utils/instant";
 
 import type { Insights } from "../insights.types";
+
 import { renderPlacementTable } from "./render-placement-table";
 import { renderTrackSummary } from "./render-track-summary";
 import { REPORT_STYLES } from "./report-styles";
@@ -15,7 +16,9 @@ type Report = { tracks: TrackReport[]; figure: BodyFigure; since: Instant | null
 
 /** A self-contained HTML document. Its content security policy forbids every request. */
 export function renderReport({ tracks, figure, since, now }: Report): string {
-  const periodStart = since === null ? "All time" : formatInstant(since, "date");
+  const today = formatInstant(now, "date");
+  const period =
+    since === null ? `All placements up to ${today}` : `${formatInstant(since, "date")} to ${today}`;
   const tables = tracks
     .map(({ insights, placements }) => renderPlacementTable(insights.track.id, placements, now))
     .join("");
@@ -31,7 +34,7 @@ export function renderReport({ tracks, figure, since, now }: Report): string {
       <body>
         <header class="spaced">
           <h1>Site rotation report</h1>
-          <span class="secondary">Fallow · ${periodStart} to ${formatInstant(now, "date")}</span>
+          <span class="secondary">Fallow · ${period}</span>
         </header>
         ${tracks.map(({ insights }) => renderTrackSummary(insights, figure)).join("")}
         <p class="secondary">The maps show times used. The wearer's left is on the left in both views.</p>

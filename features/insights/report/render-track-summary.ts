@@ -7,6 +7,7 @@ import { formatCount, formatLongDuration, formatNumber } from "@/shared/utils/te
 
 import { formatSideCounts, getMetrics, getRegionFraction } from "../insights-display";
 import type { Insights, RegionUsage } from "../insights.types";
+
 import { renderUsageMap } from "./render-usage-map";
 
 function renderRegionBar(insights: Insights, { region, useCount }: RegionUsage): string {

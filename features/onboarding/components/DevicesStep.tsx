@@ -6,6 +6,7 @@ import { ActionButton } from "@/shared/components/ActionButton";
 import { InlineError } from "@/shared/components/InlineError";
 
 import type { OnboardingAnswers } from "../onboarding.types";
+
 import { DeviceCard } from "./DeviceCard";
 import { StepLayout } from "./StepLayout";
 

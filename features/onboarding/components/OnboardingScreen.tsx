@@ -8,6 +8,7 @@ import { Screen } from "@/shared/components/Screen";
 import { getCurrentInstant } from "@/shared/utils/instant";
 
 import type { OnboardingAnswers } from "../onboarding.types";
+
 import { DevicesStep } from "./DevicesStep";
 import { NoticeStep } from "./NoticeStep";
 import { RemindersStep } from "./RemindersStep";

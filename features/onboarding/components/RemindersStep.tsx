@@ -10,6 +10,7 @@ import { useServices } from "@/shared/services/services-context";
 
 import { completeOnboarding } from "../api/complete-onboarding";
 import type { OnboardingAnswers } from "../onboarding.types";
+
 import { NotificationIllustration } from "./NotificationIllustration";
 import { StepLayout } from "./StepLayout";
 

@@ -5,6 +5,7 @@ import { EPOCH_INSTANT, getCurrentInstant, getMonotonicInstant, type Instant } f
 
 import type { StoredPlacement } from "../placements.types";
 import { assertValidPlacement } from "../placements.validation";
+
 import { upsertPlacementRecords } from "./upsert-placement-records";
 
 export type NewPlacement = Pick<StoredPlacement, "trackId" | "siteId" | "placedAt" | "note">;

@@ -1,6 +1,7 @@
 import type { Database } from "@/shared/database/database.types";
 
 import { createTombstone } from "../placements.utils";
+
 import { getPlacement } from "./get-placement";
 import { upsertPlacementRecords } from "./upsert-placement-records";
 

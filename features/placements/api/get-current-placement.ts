@@ -2,6 +2,7 @@ import type { TrackId } from "@/features/tracks/tracks.types";
 import type { SqlReader } from "@/shared/database/database.types";
 
 import type { Placement } from "../placements.types";
+
 import { getLatestPlacement } from "./get-latest-placement";
 
 /** Only the latest placement of a track can have a null `removedAt`. */

@@ -3,6 +3,7 @@ import { getCurrentInstant, getMonotonicInstant } from "@/shared/utils/instant";
 
 import type { PlacementInput } from "../placements.types";
 import { assertValidPlacement } from "../placements.validation";
+
 import { getPlacement } from "./get-placement";
 import { upsertPlacementRecords } from "./upsert-placement-records";
 

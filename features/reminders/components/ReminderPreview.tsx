@@ -6,6 +6,7 @@ import { formatInstant, formatRelativeDay } from "@/shared/utils/date-format";
 import type { Instant } from "@/shared/utils/instant";
 
 import { getTrackReminders } from "../reminders.utils";
+
 import { useReminderPermission } from "./RemindersProvider";
 
 type Props = { track: Track; placedAt: Instant; now: Instant };

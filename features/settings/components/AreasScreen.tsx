@@ -13,9 +13,10 @@ import { StackScreen } from "@/shared/components/StackScreen";
 import { SPACING } from "@/shared/constants/theme";
 import { useNow } from "@/shared/hooks/use-now";
 
+import { useTrackEditor } from "../hooks/use-track-editor";
+
 import { AreaSelectionMap } from "./AreaSelectionMap";
 import { RegionChecklist } from "./RegionChecklist";
-import { useTrackEditor } from "../hooks/use-track-editor";
 
 export function AreasScreen(): ReactNode {
   const { trackId } = useLocalSearchParams();

@@ -12,6 +12,7 @@ import { SIZES, SPACING } from "@/shared/constants/theme";
 import type { Instant } from "@/shared/utils/instant";
 
 import type { SiteSelectionProps } from "../settings.types";
+
 import { SiteChecklistRow } from "./SiteChecklistRow";
 
 type Props = SiteSelectionProps & { region: Region; pauses: SitePause[]; now: Instant };

@@ -18,8 +18,9 @@ import { formatInstant } from "@/shared/utils/date-format";
 import { getCurrentInstant } from "@/shared/utils/instant";
 import { formatCount } from "@/shared/utils/text-format";
 
-import { SliderRow } from "./SliderRow";
 import type { TrackEditor } from "../hooks/use-track-editor";
+
+import { SliderRow } from "./SliderRow";
 
 function formatLeadHours(leadHours: number): string {
   return leadHours === 0 ? "When it's due" : `${formatCount(leadHours, "hour")} before`;

@@ -17,6 +17,7 @@ import { HOUR_MS } from "@/shared/utils/instant";
 import { formatCount, formatLongDuration } from "@/shared/utils/text-format";
 
 import { PRIVACY_SUMMARY } from "../privacy-text";
+
 import { EraseDialog } from "./EraseDialog";
 import { SettingsTile } from "./SettingsTile";
 import { SyncStatusRow } from "./SyncStatusRow";

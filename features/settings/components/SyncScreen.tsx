@@ -18,6 +18,7 @@ import { formatRelativeDayAndTime } from "@/shared/utils/date-format";
 import { capitalizeText, formatNumber } from "@/shared/utils/text-format";
 
 import { describeSyncStatus, isRebindRequired } from "../sync-text";
+
 import { RebindButton } from "./RebindButton";
 
 export function SyncScreen(): ReactNode {

@@ -7,8 +7,9 @@ import { RowGroup } from "@/shared/components/RowGroup";
 import { HOUR_MS } from "@/shared/utils/instant";
 import { formatCount, formatLongDuration } from "@/shared/utils/text-format";
 
-import { SliderRow } from "./SliderRow";
 import type { TrackEditor } from "../hooks/use-track-editor";
+
+import { SliderRow } from "./SliderRow";
 
 function formatWearHours(wearHours: number): string {
   const duration = formatLongDuration(wearHours * HOUR_MS);

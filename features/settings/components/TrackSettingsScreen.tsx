@@ -13,10 +13,11 @@ import { StackScreen } from "@/shared/components/StackScreen";
 import { SwitchRow } from "@/shared/components/SwitchRow";
 import { useScrollToField } from "@/shared/hooks/use-scroll-to-field";
 
+import { useTrackEditor } from "../hooks/use-track-editor";
+
 import { HandoffSettings } from "./HandoffSettings";
 import { ReminderSettings } from "./ReminderSettings";
 import { TimingSettings } from "./TimingSettings";
-import { useTrackEditor } from "../hooks/use-track-editor";
 
 export function TrackSettingsScreen(): ReactNode {
   const { trackId } = useLocalSearchParams();

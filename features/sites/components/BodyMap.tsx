@@ -8,6 +8,7 @@ import { useTheme } from "@/shared/hooks/use-theme";
 import { getSiteShape, LEG_FADE_HEIGHT } from "../body-figures";
 import { SITES } from "../catalogue";
 import type { BodyFigure, BodyView, Site, ZoneAppearance } from "../sites.types";
+
 import { ZoneButton } from "./ZoneButton";
 import { ZoneMarkers } from "./ZoneMarkers";
 

@@ -5,6 +5,7 @@ import { SPACING } from "@/shared/constants/theme";
 
 import { VIEW_LABELS } from "../catalogue";
 import { BODY_VIEWS } from "../sites.types";
+
 import { BodyMap, type BodyMapProps } from "./BodyMap";
 import { SideLabels } from "./SideLabels";
 

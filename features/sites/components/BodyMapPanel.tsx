@@ -7,6 +7,7 @@ import { SIZES, SPACING } from "@/shared/constants/theme";
 
 import { VIEW_OPTIONS } from "../catalogue";
 import type { BodyView } from "../sites.types";
+
 import { BodyMap, type BodyMapProps } from "./BodyMap";
 import { SideLabels } from "./SideLabels";
 

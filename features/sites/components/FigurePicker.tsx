@@ -11,6 +11,7 @@ import { useTheme } from "@/shared/hooks/use-theme";
 import { BODY_FIGURES } from "../body-figures";
 import { VIEW_OPTIONS } from "../catalogue";
 import { BODY_FIGURE_IDS, type BodyFigureId, type BodyView } from "../sites.types";
+
 import { BodyMap } from "./BodyMap";
 
 type Props = { value: BodyFigureId; onChange: (bodyFigureId: BodyFigureId) => void };

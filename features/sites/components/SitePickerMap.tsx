@@ -5,6 +5,7 @@ import { SPACING } from "@/shared/constants/theme";
 import { useTheme } from "@/shared/hooks/use-theme";
 
 import type { BodyFigure, BodyView, Site, ZoneAppearance } from "../sites.types";
+
 import { BodyMapPanel } from "./BodyMapPanel";
 
 type Props = { figure: BodyFigure; value: Site | undefined; onChange: (site: Site) => void };

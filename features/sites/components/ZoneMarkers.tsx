@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { formatPercentDimension } from "@/shared/utils/dimension";
 
 import type { BodyFigure, SiteShape, ZoneMarker } from "../sites.types";
+
 import { MarkerSymbol } from "./MarkerSymbol";
 
 type Props = { figure: BodyFigure; shape: SiteShape; markers: ZoneMarker[] };

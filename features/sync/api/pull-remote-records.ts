@@ -2,6 +2,7 @@ import type { Database } from "@/shared/database/database.types";
 import type { SyncStore } from "@/shared/services/sync-store.types";
 
 import { createSyncFailure, SyncError } from "../sync.utils";
+
 import { getCheckpoint } from "./get-checkpoint";
 import { isSyncEnabled } from "./is-sync-enabled";
 import { mergeRemoteRecords } from "./merge-remote-records";

@@ -3,6 +3,7 @@ import type { SyncRecord, SyncStore } from "@/shared/services/sync-store.types";
 
 import { parseJournalRecords } from "../sync-record.schema";
 import { createSyncFailure, getRecordName, isLocalNewer, SyncError } from "../sync.utils";
+
 import { getPendingPlacements } from "./get-pending-placements";
 import { getPendingSettings } from "./get-pending-settings";
 import { isSyncEnabled } from "./is-sync-enabled";

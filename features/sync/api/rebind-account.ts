@@ -2,6 +2,7 @@ import type { Database } from "@/shared/database/database.types";
 import type { SyncStore } from "@/shared/services/sync-store.types";
 
 import { SyncError } from "../sync.utils";
+
 import { resetCheckpoint } from "./reset-checkpoint";
 
 /** Binds the journal to the signed-in account. The next sync creates the zone if needed and uploads all rows. */

@@ -2,6 +2,7 @@ import type { Database } from "@/shared/database/database.types";
 import { EPOCH_INSTANT } from "@/shared/utils/instant";
 
 import type { SyncCheckpoint } from "../sync.types";
+
 import { writeCheckpoint } from "./write-checkpoint";
 
 const SYNCED_TABLES = ["placements", "tracks", "sitePauses", "preferences"];

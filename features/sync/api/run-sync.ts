@@ -3,6 +3,7 @@ import type { SyncFailure, SyncStore } from "@/shared/services/sync-store.types"
 
 import { RECORD_FORMAT_VERSION } from "../sync-record.schema";
 import { createSyncFailure, SyncError } from "../sync.utils";
+
 import { getCheckpoint } from "./get-checkpoint";
 import { isSyncEnabled } from "./is-sync-enabled";
 import { pullRemoteRecords } from "./pull-remote-records";

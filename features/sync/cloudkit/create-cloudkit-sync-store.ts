@@ -13,6 +13,7 @@ import type {
 } from "@/shared/services/sync-store.types";
 
 import { createSyncFailure, getRecordName, isLocalNewer, SYNC_BATCH_SIZE, SyncError } from "../sync.utils";
+
 import { addRequestTimeouts } from "./add-request-timeouts";
 import { CAUSE_BY_ACCOUNT_STATUS, convertFailure, hasErrorCode, unwrapResult } from "./cloudkit-failures";
 import { decodeRecord, decodeRecords, encodeRecord } from "./cloudkit-records";

@@ -2,6 +2,7 @@ import type { Database } from "@/shared/database/database.types";
 import { getMonotonicInstant } from "@/shared/utils/instant";
 
 import type { TrackId, TrackSettings } from "../tracks.types";
+
 import { getTrack } from "./get-track";
 import { upsertTrack } from "./upsert-track";
 

@@ -6,6 +6,7 @@ import type { ColorName } from "@/shared/constants/theme";
 
 import type { Track } from "../tracks.types";
 import { getEnabledTracks, TRACK_LABELS } from "../tracks.utils";
+
 import { TracksDisabledMessage } from "./TracksDisabledMessage";
 import { useTrackSelection } from "./TrackSelectionProvider";
 import { useTracks } from "./TracksProvider";

@@ -4,6 +4,7 @@ import { useRequiredContext } from "@/shared/hooks/use-required-context";
 
 import type { Track, TrackId } from "../tracks.types";
 import { getEnabledTracks } from "../tracks.utils";
+
 import { useTracks } from "./TracksProvider";
 
 type Props = { children: ReactNode };

@@ -1,6 +1,6 @@
 import { readCsvText } from "@/test/import-csv";
 
-import { readCsvRows } from "./read-csv-rows";
+import { readCsvTable } from "./read-csv-table";
 
 const HEADER = "Device,Site,Placed,Note";
 const ROW = 'Pump,"Back of left arm, low",2027-01-05,Café';
@@ -19,6 +19,8 @@ it.each([
   ],
   ["padding", " Device ; Site ; Placed ; Note \n Pump ; Back of left arm, low ; 2027-01-05 ; Café "],
   ["an extra column", `Lot,${HEADER}\n17,${ROW}`],
+  ["an extra column without a title", `${HEADER},,\n${ROW},,lot 17`],
+  ["a Comment column", `Device,Site,Placed,Comment\n${ROW}`],
   ["trailing separators", `${HEADER},,\n${ROW},,`],
   ["blank rows", `\n${HEADER}\n\n,,,\n${ROW}\n \n`],
   ["a title above the header", `Sites; 2027; mine\n\n${HEADER}\n${ROW}`],
@@ -40,6 +42,18 @@ it("numbers rows as a spreadsheet does", () => {
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
 });
 
+it("joins a Time column to the Placed date", () => {
+  expect(readCsvText("Device,Site,Placed,Time\nPump,Thigh,2027-01-05,21:30")).toMatchObject([
+    { placed: "2027-01-05 21:30" },
+  ]);
+});
+
+it("names the columns whose content is not imported", () => {
+  const { ignoredTitles } = readCsvTable(new TextEncoder().encode(`${HEADER},Wear hours,Lot\n${ROW},72,17`));
+
+  expect(ignoredTitles).toEqual(["Lot"]);
+});
+
 it("accepts 50,000 rows", () => {
   expect(readCsvText(HEADER + "\nPump,Thigh,2027-01-05".repeat(50_000))).toHaveLength(50_000);
 });
@@ -54,13 +68,18 @@ it.each([
     `${HEADER}\nPump,Thigh,2027-01-01,"open\nPump,Thigh,2027-01-04,`,
     "Row 2 has a quotation mark",
   ],
+  [
+    "ditto marks",
+    `${HEADER}\nPump,Thigh,2027-01-01,"\nPump,Thigh,2027-01-04,"\n`,
+    "Row 2 has a quotation mark",
+  ],
   ["50,001 rows", HEADER + "\nPump,Thigh,2027-01-05".repeat(50_001), "more than 50,000 rows"],
 ])("refuses a file with %s", (_description, text, expectedMessage) => {
   expect(() => readCsvText(text)).toThrow(expectedMessage);
 });
 
 it.each(["latin1", "utf16le"])("refuses %s text by naming the encoding", (encoding) => {
-  expect(() => readCsvRows(Uint8Array.from(Buffer.from(`${HEADER}\n${ROW}`, encoding)))).toThrow(
+  expect(() => readCsvTable(Uint8Array.from(Buffer.from(`${HEADER}\n${ROW}`, encoding)))).toThrow(
     "isn't UTF-8 text",
   );
 });
