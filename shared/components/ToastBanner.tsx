@@ -26,12 +26,10 @@ const APPEARANCE_BY_KIND = {
   error: { icon: "alert-circle", color: "danger", gradient: GRADIENTS.danger },
 } as const;
 
-const HIDDEN_OFFSET = -180;
-/** The toast is below the screen header, so that it covers neither Back nor the track switch. */
-const HEADER_HEIGHT = 52;
+const HIDDEN_OFFSET = -120;
 
 export function ToastBanner({ toast: { kind, message, action }, onDismiss }: Props): ReactNode {
-  const top = Math.max(useSafeAreaInsets().top, SPACING.md) + HEADER_HEIGHT;
+  const top = Math.max(useSafeAreaInsets().top, SPACING.sm);
   const translateY = useSlideIn(HIDDEN_OFFSET);
   const { icon, color, gradient } = APPEARANCE_BY_KIND[kind];
   useAnnouncement(message);

@@ -60,6 +60,13 @@ describe("acceptance check 2: logging", () => {
     expect(screen.getByText("Left upper abdomen logged")).toBeVisible();
   });
 
+  it("restores an undone placement on Redo", async () => {
+    await pressButton("Undo");
+    await pressButton("Redo");
+
+    expect(getButton("Left upper abdomen, on now")).toBeVisible();
+  });
+
   it("deletes the placement on Undo", async () => {
     await pressButton("Undo");
 

@@ -9,7 +9,7 @@ const DUE_TIME_CASES = [
     "2026-10-24T15:00:00+01:00",
     "Tuesday, 14:00",
   ],
-  ["a half-hour zone", "Asia/Kolkata", "en-GB", "2027-01-08T18:45:00Z", "Tuesday, 00:15"],
+  ["a half-hour zone", "Asia/Kolkata", "en-GB", "2027-01-08T08:45:00Z", "Monday, 14:15"],
 ];
 
 async function logSiteAt(preview, instant) {

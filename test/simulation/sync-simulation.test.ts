@@ -56,7 +56,7 @@ async function assertInvariants({ devices, account, foreignAccount, history }) {
   await syncDevices(newDevice);
   expect(await getSyncedRows(newDevice.database)).toEqual(finalRows);
 
-  history.assertNoLostWrite(finalRows);
+  history.assertNoLostWrite(finalRows, account.deletedNames);
 
   for (const trackId of ["pump", "cgm"]) {
     const placements = await getTrackHistory(devices[0].database, trackId);

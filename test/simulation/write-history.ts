@@ -22,6 +22,7 @@ export class WriteHistory {
   versionsByName = new Map();
   /** The `updatedAt` that each record must at least have after convergence. */
   minUpdatedAtByName = new Map();
+  uninstalledUpdatedAtByName = new Map();
 
   recordWrite(rowsBefore, rowsAfter) {
     for (const [name, { content }] of rowsAfter) {
@@ -35,16 +36,22 @@ export class WriteHistory {
     }
   }
 
-  /** An uninstall may discard rows that were pending, or whose iCloud zone had been deleted. */
-  recordUninstall(rows, deletedRemoteNames) {
+  /** An uninstall discards the rows that were pending. The others must survive in iCloud. */
+  recordUninstall(rows) {
     for (const [name, { content, pending }] of rows) {
-      const isNewestVersion = content.updatedAt === this.minUpdatedAtByName.get(name);
-      if (isNewestVersion && (pending || deletedRemoteNames.has(name))) this.minUpdatedAtByName.delete(name);
+      if (content.updatedAt !== this.minUpdatedAtByName.get(name)) continue;
+      if (pending) this.minUpdatedAtByName.delete(name);
+      else this.uninstalledUpdatedAtByName.set(name, content.updatedAt);
     }
   }
 
-  assertNoLostWrite(finalRows) {
-    const lostWrites = [...this.minUpdatedAtByName].filter(
+  /** A version may be lost only if both its device's app and its iCloud zone were deleted. */
+  assertNoLostWrite(finalRows, deletedRemoteNames) {
+    const requiredWrites = [...this.minUpdatedAtByName].filter(
+      ([name, updatedAt]) =>
+        !deletedRemoteNames.has(name) || this.uninstalledUpdatedAtByName.get(name) !== updatedAt,
+    );
+    const lostWrites = requiredWrites.filter(
       ([name, minUpdatedAt]) => (finalRows.get(name)?.content.updatedAt ?? "") < minUpdatedAt,
     );
     expect(lostWrites).toEqual([]);

@@ -36,7 +36,7 @@ export function ImportSummary({ plan, ignoredTitles }: Props): ReactNode {
         <InlineMessage
           icon="help-circle"
           color="warning"
-          message={`Match your site names below to include ${formatCount(unmappedRowCount, "more row")}`}
+          message={`Match site names below to add ${formatCount(unmappedRowCount, "more row")}`}
         />
       )}
       {ignoredTitles.length > 0 && (
