@@ -1,15 +1,23 @@
+import { UnsupportedSchemaError } from "@/shared/database/migrate-schema";
 import type { NotificationPermission } from "@/shared/services/notification-scheduler.types";
 
 import { type ControlGroup, simulateForeground } from "./control-group";
 import { devServices, sqlFaultInjector } from "./dev-services";
 import { ICLOUD_CONTROLS } from "./icloud-controls";
 import { loadSampleJournal, resetJournal } from "./sample-journal";
+import { ThrowingField } from "./stand-ins/ThrowingField";
 
 const { database, notificationScheduler, linkOpener } = devServices;
 
 function setPermission(permission: NotificationPermission): void {
   notificationScheduler.permission = permission;
   simulateForeground();
+}
+
+function failStartupQuery(error?: Error): Promise<void> {
+  sqlFaultInjector.failStatementsWith("FROM preferences", error);
+  // An empty transaction makes every query run again.
+  return database.runTransaction("merge", () => Promise.resolve());
 }
 
 export const CONTROL_GROUPS: ControlGroup[] = [
@@ -54,13 +62,15 @@ export const CONTROL_GROUPS: ControlGroup[] = [
   },
   ICLOUD_CONTROLS,
   {
-    title: "Storage",
-    describeState: () => `Writes fail: ${sqlFaultInjector.shouldFail("COMMIT")}.`,
+    title: "Faults",
+    describeState: () => "A reload clears them.",
     controls: {
       "Disk working": () => sqlFaultInjector.clearFault(),
       "Disk full": () => sqlFaultInjector.failCommits(),
-      "Placements unreadable": () => (sqlFaultInjector.shouldFail = (sql) => sql.includes("FROM placement")),
-      "Settings unreadable": () => (sqlFaultInjector.shouldFail = (sql) => sql.includes("FROM preferences")),
+      "Placements unreadable": () => sqlFaultInjector.failStatementsWith("FROM placement"),
+      "Settings unreadable": () => failStartupQuery(),
+      "Newer database": () => failStartupQuery(new UnsupportedSchemaError(99)),
+      "Crash on Confirm": () => (devServices.DateTimeField = ThrowingField),
     },
   },
 ];

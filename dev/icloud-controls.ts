@@ -1,8 +1,9 @@
 import { encodeRecord } from "@/features/sync/cloudkit/cloudkit-records";
+import { createCloudKitSyncStore } from "@/features/sync/cloudkit/create-cloudkit-sync-store";
 import { getCurrentInstant } from "@/shared/utils/instant";
 
 import { type ControlGroup, simulateForeground } from "./control-group";
-import { iCloudModule } from "./dev-services";
+import { devServices, iCloudModule } from "./dev-services";
 import { createSamplePlacements, type SampleOptions } from "./sample-placements";
 import { FakeCloudAccount } from "./stand-ins/fake-cloud-account";
 import type { FakeICloudModule } from "./stand-ins/fake-icloud-module";
@@ -19,8 +20,14 @@ function setAccount(
   account: FakeCloudAccount | null,
   status: FakeICloudModule["statusWithoutAccount"] = "noAccount",
 ): void {
+  Object.assign(devServices.syncStore, createCloudKitSyncStore(iCloudModule));
   iCloudModule.account = account;
   iCloudModule.statusWithoutAccount = status;
+  simulateForeground();
+}
+
+function removeNativeModule(): void {
+  Object.assign(devServices.syncStore, createCloudKitSyncStore(null));
   simulateForeground();
 }
 
@@ -55,6 +62,7 @@ export const ICLOUD_CONTROLS: ControlGroup = {
     "Another account": () => setAccount(secondAccount),
     Restricted: () => setAccount(null, "restricted"),
     "Not ready": () => setAccount(null, "temporarilyUnavailable"),
+    Android: removeNativeModule,
     Online: () => setNetworkCondition({}),
     Offline: () => setNetworkCondition({ requestFailure: { code: "networkUnavailable" } }),
     Slow: () => setNetworkCondition({ delayMs: 4000 }),

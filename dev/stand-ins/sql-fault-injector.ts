@@ -1,11 +1,20 @@
 import type { SqlConnection, SqlValue } from "@/shared/database/database.types";
 
+const DISK_FULL_ERROR = new Error("database or disk is full");
+
 /** Makes the statements that `shouldFail` selects fail, as on a full or unreadable disk. */
 export class SqlFaultInjector {
   shouldFail: (sql: string) => boolean = () => false;
 
+  private error = DISK_FULL_ERROR;
+
+  failStatementsWith(sqlFragment: string, error: Error = DISK_FULL_ERROR): void {
+    this.shouldFail = (sql) => sql.includes(sqlFragment);
+    this.error = error;
+  }
+
   failCommits(): void {
-    this.shouldFail = (sql) => sql === "COMMIT";
+    this.failStatementsWith("COMMIT");
   }
 
   clearFault(): void {
@@ -22,7 +31,7 @@ export class SqlFaultInjector {
   }
 
   private async runStatement<Result>(sql: string, executeStatement: () => Promise<Result>): Promise<Result> {
-    if (this.shouldFail(sql)) throw new Error("database or disk is full");
+    if (this.shouldFail(sql)) throw this.error;
     return executeStatement();
   }
 }

@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { ThrowingField } from "@/dev/stand-ins/ThrowingField";
+
 import { getButton, pressButton, renderApp } from "../render-app";
 import { insertTestPlacement } from "../test-database";
 import { createFreshInstallServices, createTestServices } from "../test-services";
@@ -39,9 +41,6 @@ describe("after a render error", () => {
   beforeEach(async () => {
     // React logs every error that a boundary catches.
     jest.spyOn(console, "error").mockImplementation(() => undefined);
-    function ThrowingField() {
-      throw new Error("Render failed");
-    }
     await renderApp(await createTestServices({ DateTimeField: ThrowingField }));
     await pressButton(/^Suggestion 1/);
   });

@@ -6,6 +6,9 @@ export const PHONE_INSETS = { top: 47, bottom: 34 };
 
 /** Drives the exported preview by role and label. */
 export class Preview {
+  /** The console errors that a scenario causes on purpose. */
+  expectedErrors = [];
+
   /** `pressDurationMs` is the time from pointer down to pointer up. */
   constructor(
     readonly page,
@@ -99,9 +102,10 @@ export const test = base.extend<{ preview: Preview }>({
     );
     page.on("websocket", (webSocket) => violations.push(webSocket.url()));
 
-    await provideFixture(new Preview(page));
+    const preview = new Preview(page);
+    await provideFixture(preview);
 
-    expect(violations).toEqual([]);
+    expect(violations).toEqual(preview.expectedErrors.map((text) => expect.stringContaining(text)));
   },
 });
 

@@ -24,9 +24,11 @@ function defineForVariants(variants, title, runScenario) {
       test(title, async ({ page, preview }) => {
         await page.clock.setSystemTime("2027-01-08T13:30:00-05:00");
         await preview.setSafeAreaInsets(insets);
-        await runScenario(preview, async (screenName) => {
-          await preview.waitForDatabase();
-          await page.waitForTimeout(ANIMATION_DURATION_MS);
+        await runScenario(preview, async (screenName, { isTransient = false } = {}) => {
+          if (!isTransient) {
+            await preview.waitForDatabase();
+            await page.waitForTimeout(ANIMATION_DURATION_MS);
+          }
           await page.screenshot({ path: `artifacts/screenshots/${name}/${screenName}.png` });
         });
       });

@@ -1,4 +1,4 @@
-import { defineMainScenario } from "./capture";
+import { defineMainScenario, defineScenario } from "./capture";
 
 const SPREADSHEET = `My sites
 
@@ -32,4 +32,15 @@ defineMainScenario("import", async (preview, captureScreen) => {
   await captureScreen("import-row-details");
   await preview.pressButton("Import 2 placements");
   await captureScreen("import-done");
+});
+
+defineScenario("import progress", async (preview, captureScreen) => {
+  const rows = Array.from({ length: 20_000 }, (_, index) => `Pump,Left lower back,2026-01-05,${index}`);
+  await preview.openWithJournal("Empty");
+  await preview.pressTab("Settings");
+  await preview.pressButton("Import history (CSV)");
+  await preview.pickImportFile(["Device,Site,Placed,Note", ...rows].join("\n"));
+  await preview.pressButton("Import 20,000 placements");
+  await preview.page.locator('[role="progressbar"]:not([aria-valuenow="0"])').waitFor();
+  await captureScreen("import-progress", { isTransient: true });
 });

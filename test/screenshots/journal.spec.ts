@@ -30,6 +30,8 @@ defineMainScenario("logging", async (preview, captureScreen) => {
   await captureScreen("confirm");
   await preview.pressButton("Confirm");
   await captureScreen("home-toast-logged");
+  await preview.pressButton("Undo");
+  await captureScreen("home-toast-undone");
 });
 
 defineScenario("confirm states", async (preview, captureScreen) => {
@@ -105,6 +107,15 @@ defineScenario("errors", async (preview, captureScreen) => {
   await preview.pressTab("History");
   await captureScreen("error-query");
   await preview.runControl("Settings unreadable");
-  await preview.runControl("Empty");
   await captureScreen("error-database");
+  await preview.runControl("Newer database");
+  await captureScreen("error-newer-database");
+});
+
+defineScenario("render error", async (preview, captureScreen) => {
+  preview.expectedErrors = ["ThrowingField"];
+  await preview.openWithJournal("Empty");
+  await preview.runControl("Crash on Confirm");
+  await preview.pressButton(/^Suggestion 1/);
+  await captureScreen("error-render");
 });

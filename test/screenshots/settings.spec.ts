@@ -93,6 +93,7 @@ defineScenario("sync", async (preview, captureScreen) => {
   await openSettings(preview);
   await preview.pressButton(/^iCloud sync/);
   const states = [
+    ["android", ["Android"], "Off – stays on this phone"],
     ["no-account", ["Signed out"], "Off – no iCloud account"],
     ["restricted", ["Restricted"], "iCloud is restricted"],
     ["not-ready", ["Not ready"], "iCloud isn't ready"],

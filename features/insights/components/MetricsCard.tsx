@@ -19,7 +19,7 @@ export function MetricsCard({ insights }: Props): ReactNode {
       <InfoCard
         icon="leaf"
         title="Nothing in this period"
-        message={`Your rotation shows here once the period has a ${TRACK_NOUNS[insights.track.id]} site. Log one on Home, or look further back.`}
+        message={`Log a ${TRACK_NOUNS[insights.track.id]} site on Home, or look further back, to see your rotation here.`}
       />
     );
   }

@@ -12,9 +12,7 @@ type Props = { insights: Insights };
 
 export function WearLengthCard({ insights: { recentWear, track } }: Props): ReactNode {
   if (recentWear.length === 0) {
-    return (
-      <TitledCard title="Wear length" description="Appears once a placement in this period has come off." />
-    );
+    return <TitledCard title="Wear length" description="Appears after your next change." />;
   }
   const targetWearMs = track.wearHours * HOUR_MS;
   return (

@@ -27,7 +27,7 @@ export function RebindButton(): ReactNode {
       {isDialogOpen && (
         <Dialog
           title="Sync with this account?"
-          message="Every placement and note on this phone will be uploaded to the iCloud account that's signed in now, and combined with any Fallow journal already there."
+          message="Every placement and note on this phone will be uploaded to the iCloud account that's signed in now, and combined with any Fallow journal already there. The newer settings are kept."
           onCancel={() => setIsDialogOpen(false)}
         >
           <ActionButton label="Upload and sync" onPress={confirmRebind} />

@@ -1,0 +1,4 @@
+/** A `DateTimeField` that causes a render error. */
+export function ThrowingField(): never {
+  throw new Error("ThrowingField always fails to render");
+}
