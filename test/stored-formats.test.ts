@@ -1,4 +1,6 @@
 // Literal data as each release stored it. Add samples for a new format, and never change these.
+import { createHash } from "node:crypto";
+
 import { FakeCloudAccount } from "@/dev/stand-ins/fake-cloud-account";
 import { getPreferences } from "@/features/preferences/api/get-preferences";
 import { getSitePauses } from "@/features/sites/api/get-site-pauses";
@@ -26,6 +28,12 @@ async function readJournal(database) {
     preferences: await getPreferences(database),
   };
 }
+
+it("keeps the released migration to schema version 1 unchanged", () => {
+  const checksum = createHash("sha256").update(MIGRATIONS[0]).digest("hex");
+
+  expect(checksum).toBe("62efdf6bd30b39fee4eaca429b10ed281d633e1e233e20d821a67121d750c955");
+});
 
 it("opens a database of schema version 1", async () => {
   const database = createTestDatabase();

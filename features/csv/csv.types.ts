@@ -2,10 +2,12 @@ import type { PlacementInput } from "@/features/placements/placements.types";
 import type { TrackId } from "@/features/tracks/tracks.types";
 import type { Instant } from "@/shared/utils/instant";
 
-export type ColumnName = "device" | "site" | "side" | "placed" | "time" | "removed" | "note";
+type RowField = "device" | "site" | "side" | "placed" | "removed" | "note";
 
-/** The text of one data row. `placed` includes the Time cell. `rowNumber` is as a spreadsheet shows it. */
-export type CsvRow = Record<Exclude<ColumnName, "time">, string> & {
+export type ColumnName = RowField | "placedTime" | "removedTime";
+
+/** The text of one data row. Dates include their Time cells. `rowNumber` is as a spreadsheet shows it. */
+export type CsvRow = Record<RowField, string> & {
   rowNumber: number;
   hasSurplusCells: boolean;
 };

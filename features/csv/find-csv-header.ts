@@ -26,13 +26,16 @@ function locateColumns(titles: string[]): CsvHeader["indexByColumn"] {
   function findTitleIndex(...titlesByPriority: string[]): number {
     return titlesByPriority.map((title) => lowerCaseTitles.indexOf(title)).find((index) => index >= 0) ?? -1;
   }
+  const removed = findTitleIndex("removed", "removed at", "date removed");
+  const removedTime = removed >= 0 && lowerCaseTitles[removed + 1] === "time" ? removed + 1 : -1;
   return {
     device: findTitleIndex("device"),
     site: findTitleIndex("site"),
     side: findTitleIndex("side"),
-    placed: findTitleIndex("placed", "placed at", "date placed"),
-    time: findTitleIndex("time"),
-    removed: findTitleIndex("removed", "removed at", "date removed"),
+    placed: findTitleIndex("placed", "placed at", "date placed", "date"),
+    placedTime: lowerCaseTitles.findIndex((title, index) => title === "time" && index !== removedTime),
+    removed,
+    removedTime,
     note: findTitleIndex("note", "notes", "comment", "comments"),
   };
 }
@@ -53,12 +56,12 @@ function getMissingColumns(header: CsvHeader | undefined): ColumnName[] {
 }
 
 function assertNoRepeatedColumn({ titles, indexByColumn }: CsvHeader): void {
-  for (const title of Object.values(indexByColumn).flatMap((index) => titles[index] ?? [])) {
-    const equalTitles = titles.filter((other) => other.toLowerCase() === title.toLowerCase());
-    if (equalTitles.length > 1) {
-      throw new CsvFileError(`There are two ${title} columns. Rename or remove one.`);
-    }
-  }
+  const usedIndexes = Object.values(indexByColumn);
+  const usedTitles = usedIndexes.map((index) => titles[index]?.toLowerCase());
+  const repeatedTitle = titles.find(
+    (title, index) => !usedIndexes.includes(index) && usedTitles.includes(title.toLowerCase()),
+  );
+  if (repeatedTitle) throw new CsvFileError(`There are two ${repeatedTitle} columns. Rename or remove one.`);
 }
 
 /** Tries each delimiter, because a title above the header defeats Papa Parse's own detection. */

@@ -42,10 +42,17 @@ it("numbers rows as a spreadsheet does", () => {
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
 });
 
-it("joins a Time column to the Placed date", () => {
-  expect(readCsvText("Device,Site,Placed,Time\nPump,Thigh,2027-01-05,21:30")).toMatchObject([
-    { placed: "2027-01-05 21:30" },
-  ]);
+it.each([
+  ["Date,Time", "2027-01-05,21:30", { placed: "2027-01-05 21:30" }],
+  ["Placed,Time", "2027-01-05 00:00:00,9 pm", { placed: "2027-01-05 9 pm" }],
+  ["Placed,Time", "2027-01-05,morning", { placed: "2027-01-05" }],
+  [
+    "Placed,Time,Removed,Time",
+    "2027-01-05,8:00,2027-01-06,9:00",
+    { placed: "2027-01-05 8:00", removed: "2027-01-06 9:00" },
+  ],
+])("joins the columns %s with the cells %s", (titles, cells, expected) => {
+  expect(readCsvText(`Device,Site,${titles}\nPump,Thigh,${cells}`)).toMatchObject([expected]);
 });
 
 it("names the columns whose content is not imported", () => {

@@ -2,6 +2,7 @@ import { CsvFileError } from "./csv-file-error";
 import type { ColumnName, CsvRow, CsvTable } from "./csv.types";
 import { type CsvHeader, findCsvHeader, getIgnoredTitles } from "./find-csv-header";
 import { unescapeFormula } from "./formula-escape";
+import { joinDateAndTime } from "./join-date-and-time";
 import { type DataRow, splitDataRows } from "./split-data-rows";
 
 const ENCODING_MESSAGE =
@@ -20,14 +21,13 @@ function createRow({ cells, rowNumber }: DataRow, { titles, indexByColumn }: Csv
   const getCell = (column: ColumnName): string => getRawCell(column).trim();
   // White space around a note is content, unless the row's other cells are padded too.
   const isPadded = getRawCell("site") !== getCell("site") || getRawCell("placed") !== getCell("placed");
-  const placed = getCell("placed");
   return {
     rowNumber,
     device: getCell("device"),
     site: getCell("site"),
     side: getCell("side"),
-    placed: placed.includes(":") ? placed : `${placed} ${getCell("time")}`.trim(),
-    removed: getCell("removed"),
+    placed: joinDateAndTime(getCell("placed"), getCell("placedTime")),
+    removed: joinDateAndTime(getCell("removed"), getCell("removedTime")),
     note: unescapeFormula(isPadded ? getCell("note") : getRawCell("note")),
     hasSurplusCells: cells.slice(titles.length).some((cell) => cell.trim() !== ""),
   };

@@ -1,4 +1,4 @@
-export type HandoffPreset = { label: string; url: string };
+type HandoffPreset = { label: string; url: string };
 
 /** Each scheme must also be declared in `LSApplicationQueriesSchemes`. */
 export const HANDOFF_PRESETS = [

@@ -3,7 +3,7 @@ import type { SqlValue } from "@/shared/database/database.types";
 
 import type { HistoryFilter } from "./history.types";
 
-export type SqlCondition = { sql: string; parameters: SqlValue[] };
+type SqlCondition = { sql: string; parameters: SqlValue[] };
 
 const GLOB_WILDCARDS = "*?[";
 /** Keyboards differ in which one they type. */

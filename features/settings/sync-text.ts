@@ -7,7 +7,7 @@ import type { Instant } from "@/shared/utils/instant";
 type StatusText = { title: string; message: string };
 
 const TEXT_BY_CAUSE: Record<SyncCause, StatusText> = {
-  notChecked: { title: "Syncing…", message: "You can keep logging in the meantime." },
+  notChecked: { title: "Waiting for iCloud", message: "You can keep logging in the meantime." },
   disabled: {
     title: "Off",
     message: "Your journal stays on this phone. Anything already in iCloud stays there too.",

@@ -7,12 +7,14 @@ import { useCloseScreen } from "@/shared/hooks/use-close-screen";
 import { AppText, COMPACT_FONT_SCALE } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Screen } from "./Screen";
+import { useDismissToastOnFocus } from "./ToastHost";
 
 type Props = { title: string; children: ReactNode };
 
 /** A pushed screen with a Back button. Its content shrinks to stay above the keyboard. */
 export function StackScreen({ title, children }: Props): ReactNode {
   const closeScreen = useCloseScreen();
+  useDismissToastOnFocus();
   return (
     <Screen>
       <View style={styles.header}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GRADIENTS, RADII, SHADOWS, SPACING } from "@/shared/constants/theme";
 import { useAnnouncement } from "@/shared/hooks/use-announcement";
 import { useSlideIn } from "@/shared/hooks/use-slide-in";
+import { useTheme } from "@/shared/hooks/use-theme";
 
 import { AppText } from "./AppText";
 import { GradientBorder } from "./GradientBorder";
@@ -29,6 +30,7 @@ const APPEARANCE_BY_KIND = {
 const HIDDEN_OFFSET = -120;
 
 export function ToastBanner({ toast: { kind, message, action }, onDismiss }: Props): ReactNode {
+  const { colors } = useTheme();
   const top = Math.max(useSafeAreaInsets().top, SPACING.sm);
   const translateY = useSlideIn(HIDDEN_OFFSET);
   const { icon, color, gradient } = APPEARANCE_BY_KIND[kind];
@@ -42,11 +44,18 @@ export function ToastBanner({ toast: { kind, message, action }, onDismiss }: Pro
   return (
     <Animated.View role="alert" style={[styles.banner, { top, transform: [{ translateY }] }]}>
       <GradientBorder gradient={gradient} radius={RADII.listCard} contentStyle={styles.content}>
+        {/* Leading, over the screen title. A trailing action would receive taps meant for the track switch. */}
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={handleActionPress}
+            style={[styles.action, { backgroundColor: colors.accentTint }]}
+          />
+        )}
         <Icon name={icon} color={color} />
         <AppText variant="captionStrong" style={styles.message}>
           {message}
         </AppText>
-        {action && <TextButton label={action.label} onPress={handleActionPress} style={styles.action} />}
         <IconButton
           label="Dismiss message"
           icon="close"
@@ -74,5 +83,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
   },
   message: { flex: 1, margin: SPACING.sm },
-  action: { justifyContent: "center" },
+  action: {
+    marginLeft: -SPACING.md,
+    marginRight: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    borderRadius: RADII.control,
+  },
 });

@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, useEffect, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { createContext, type ReactNode, useCallback, useEffect, useState } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
 import { useRequiredContext } from "@/shared/hooks/use-required-context";
@@ -6,13 +7,14 @@ import { useRequiredContext } from "@/shared/hooks/use-required-context";
 import { ToastBanner, type ToastContent } from "./ToastBanner";
 
 type Props = { children: ReactNode };
+type SetToast = (toast: ToastContent | null) => void;
 type ShowToast = (toast: ToastContent) => void;
 
 const TOAST_DURATION_MS = 5000;
 
 const isScreenReaderEnabled = Platform.select({ native: () => AccessibilityInfo.isScreenReaderEnabled() });
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ToastContext = createContext<SetToast | null>(null);
 
 /** Shows one toast at a time above `children`. A native modal covers it, so a modal needs its own host. */
 export function ToastHost({ children }: Props): ReactNode {
@@ -38,4 +40,10 @@ export function ToastHost({ children }: Props): ReactNode {
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, "ToastHost");
+}
+
+/** The previous screen's toast would cover Back, and its action would seem to apply to this screen. */
+export function useDismissToastOnFocus(): void {
+  const setToast = useRequiredContext(ToastContext, "ToastHost");
+  useFocusEffect(useCallback(() => setToast(null), [setToast]));
 }

@@ -1,5 +1,4 @@
-export type PickedFile =
-  { status: "canceled" } | { status: "tooLarge" } | { status: "picked"; bytes: Uint8Array };
+type PickedFile = { status: "canceled" } | { status: "tooLarge" } | { status: "picked"; bytes: Uint8Array };
 
 /** The share methods also resolve when the user cancels the share sheet. */
 export type FileExchange = {

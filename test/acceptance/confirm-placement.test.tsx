@@ -60,11 +60,10 @@ describe("acceptance check 2: logging", () => {
     expect(screen.getByText("Left upper abdomen logged")).toBeVisible();
   });
 
-  it("restores an undone placement on Redo", async () => {
-    await pressButton("Undo");
-    await pressButton("Redo");
+  it("dismisses Undo when another screen opens", async () => {
+    await pressButton(/just placed/);
 
-    expect(getButton("Left upper abdomen, on now")).toBeVisible();
+    expect(getButtonLabels("Undo")).toEqual([]);
   });
 
   it("deletes the placement on Undo", async () => {

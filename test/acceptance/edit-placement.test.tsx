@@ -99,7 +99,7 @@ it("changes the site to a disabled one", async () => {
   expect(await getPlacement(database, placement.id)).toMatchObject({ siteId: "flank_R_lower" });
 });
 
-it("makes the placement current again after its removal time is cleared", async () => {
+it("shows the draft as current after its removal time is cleared", async () => {
   await openFromHome();
   for (const name of ["Mark as removed", "Save", /^No pump on right now/]) await pressButton(name);
 

@@ -174,15 +174,22 @@ it("refreshes the card on return to the foreground", async () => {
   expect(screen.getByText("On for 1 day, 2 hours")).toBeVisible();
 });
 
-it("reloads on foreground only after the time zone has changed", async () => {
-  await renderApp(services);
-  await returnToForeground();
+it.each([
+  ["Europe/London", 0],
+  ["Asia/Tokyo", 1],
+])(
+  "after a launch in London, a return to the foreground in %s reloads %i times",
+  async (timeZone, expectedCount) => {
+    reloadAppAsync.mockClear();
+    getCalendars.mockReturnValue([{ uses24hourClock: false, timeZone: "Europe/London" }]);
+    await renderApp(services);
 
-  getCalendars.mockReturnValue([{ uses24hourClock: false, timeZone: "Asia/Tokyo" }]);
-  await returnToForeground();
+    getCalendars.mockReturnValue([{ uses24hourClock: false, timeZone }]);
+    await returnToForeground();
 
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
-});
+    expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it("enables a track from the state with both tracks disabled", async () => {
   await updateTrack(database, "pump", { enabled: false });

@@ -1,6 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, getButtonLabels, pressButton, pressControl, renderApp } from "../render-app";
+import {
+  advanceTime,
+  enterText,
+  getButtonLabels,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+} from "../render-app";
 import { getPastInstant, insertTestPlacement } from "../test-database";
 import { createTestServices } from "../test-services";
 
@@ -52,6 +60,16 @@ it("opens History for a pressed zone", async () => {
   await pressButton("Left upper thigh, used 1 time");
 
   expect(getButtonLabels(/ for \d/)).toEqual([expect.stringMatching(/^Left upper thigh/)]);
+});
+
+it("clears an earlier search when a zone opens History again", async () => {
+  await pressButton("Left upper thigh, used 1 time");
+  await enterText("Search sites and notes", "sunburn");
+  await pressTab("Insights");
+
+  await pressButton("Left upper thigh, used 1 time");
+
+  expect(screen.getByLabelText("Search sites and notes")).toHaveDisplayValue("");
 });
 
 it("shares the report as a dated PDF", async () => {

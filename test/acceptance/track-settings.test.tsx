@@ -42,6 +42,17 @@ it("saves a slider adjustment by a screen reader", async () => {
   expect(await getTrack(database, "pump")).toMatchObject({ restDays: 15 });
 });
 
+it("does not save during a slider drag", async () => {
+  await renderApp(services, "/settings/pump");
+  const slider = screen.getByTestId("Rest window slider", { includeHiddenElements: true });
+
+  fireEvent(slider, "rNCSliderSlidingStart", { nativeEvent: { value: 14 } });
+  fireEvent(slider, "rNCSliderValueChange", { nativeEvent: { value: 30 } });
+  await screen.findByText("30 days");
+
+  expect(await getTrack(database, "pump")).toMatchObject({ restDays: 14 });
+});
+
 it("saves the slider value at the end of a drag", async () => {
   await renderApp(services, "/settings/pump");
   const slider = screen.getByTestId("Rest window slider", { includeHiddenElements: true });

@@ -57,9 +57,20 @@ test("closes Confirm Placement on a downward swipe", async ({ preview, page }) =
   await preview.getButton("Confirm").hover();
   const { y } = await page.getByRole("dialog").boundingBox();
 
-  await dragPointer(page, { x: 195, y: y + 12 }, { x: 195, y: y + 220 });
+  await dragPointer(page, { x: 195, y: y + 60 }, { x: 195, y: y + 220 });
 
   await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("shows Undo clear of the track switch", async ({ preview }) => {
+  await preview.openWithJournal("Empty");
+  await preview.pressButton(/^Suggestion 1/);
+  await preview.pressButton("Confirm");
+
+  const undoBox = await preview.getButton("Undo").boundingBox();
+  const switchBox = await preview.getControl("radiogroup", "Device").boundingBox();
+
+  expect(undoBox.x + undoBox.width).toBeLessThan(switchBox.x);
 });
 
 test("renders only a window of a History of 16,000 placements", async ({ preview }) => {

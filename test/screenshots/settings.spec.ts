@@ -102,8 +102,8 @@ defineScenario("sync", async (preview, captureScreen) => {
     ["on", ["Online"], "Sync is on"],
     ["offline", ["Offline"], "Can't reach iCloud"],
     ["failed", ["Failing"], "Sync didn't finish"],
-    ["zone-deleted", ["Online", "Delete zone"], "Removed from iCloud"],
-    ["other-account", ["Another account"], "Different iCloud account"],
+    ["other-account", ["Online", "Another account"], "Different iCloud account"],
+    ["zone-deleted", ["Signed in", "Delete zone"], "Removed from iCloud"],
   ];
   for (const [name, controlLabels, heading] of states) {
     for (const label of controlLabels) await preview.runControl(label);

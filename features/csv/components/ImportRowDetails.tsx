@@ -26,7 +26,7 @@ export function ImportRowDetails({ plan: { errors, presentRowNumbers } }: Props)
       {presentRowNumbers.length > 0 && (
         <TitledCard
           title="Already present"
-          description="These are skipped: your journal or an earlier row has the same device, site and time."
+          description="Skipped, because your journal has the same device, site and time, or the whole row is a repeat."
         >
           <AppText variant="captionStrong">
             {presentRowNumbers.length === 1 ? "Row" : "Rows"} {formatRowNumbers(presentRowNumbers)}

@@ -9,6 +9,7 @@ import { StackScreen } from "@/shared/components/StackScreen";
 import { useDatabaseQuery } from "@/shared/hooks/use-database-query";
 import { useExclusiveAction } from "@/shared/hooks/use-exclusive-action";
 import { useServices } from "@/shared/services/services-context";
+import { createHistoryLink } from "@/shared/utils/history-link";
 import { formatCount } from "@/shared/utils/text-format";
 
 import { getStoredPlacementKeys } from "../api/get-stored-placement-keys";
@@ -73,7 +74,7 @@ function ImportFlow(): ReactNode {
         title={`${formatCount(step.importedCount, "placement")} imported`}
         message="Your map, suggestions and reminders are up to date."
       >
-        <ActionButton label="View History" onPress={() => router.dismissTo("/history")} />
+        <ActionButton label="View History" onPress={() => router.dismissTo(createHistoryLink())} />
       </MessageView>
     );
   }

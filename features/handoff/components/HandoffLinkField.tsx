@@ -23,14 +23,17 @@ const OPTIONS = [
 
 export function HandoffLinkField({ url, onChange }: Props): ReactNode {
   const [editedLink, setEditedLink] = useState<CustomLink | null>(null);
+  // Restored when the user returns to "Other link" from a preset.
+  const [previousText, setPreviousText] = useState("");
   const isPreset = HANDOFF_PRESETS.some((preset) => preset.url === url);
   const customLink = editedLink ?? (isPreset ? null : { text: url, fallbackUrl: url });
 
   function selectOption(value: string): void {
     if (value === OTHER_LINK) {
-      setEditedLink(customLink ?? { text: "", fallbackUrl: url });
+      editLink(customLink ?? { text: previousText, fallbackUrl: url });
       return;
     }
+    if (customLink) setPreviousText(customLink.text);
     setEditedLink(null);
     onChange(value);
   }

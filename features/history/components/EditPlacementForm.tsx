@@ -6,6 +6,7 @@ import { updatePlacement } from "@/features/placements/api/update-placement";
 import { NoteField } from "@/features/placements/components/NoteField";
 import { TimeField } from "@/features/placements/components/TimeField";
 import type { Placement } from "@/features/placements/placements.types";
+import { alignPickedTime } from "@/features/placements/placements.utils";
 import { hasErrors, validatePlacement } from "@/features/placements/placements.validation";
 import { getSite } from "@/features/sites/catalogue";
 import { ActionButton } from "@/shared/components/ActionButton";
@@ -67,7 +68,9 @@ export function EditPlacementForm({ placement }: Props): ReactNode {
             label="Placed"
             value={draft.placedAt}
             error={errors.placedAt}
-            onChange={(placedAt) => applyChange({ placedAt })}
+            onChange={(pickedTime) =>
+              applyChange({ placedAt: alignPickedTime(pickedTime, placement.placedAt) })
+            }
           />
           <Divider />
           <RemovalField

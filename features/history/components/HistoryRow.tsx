@@ -13,7 +13,7 @@ import { SpacedRow } from "@/shared/components/SpacedRow";
 import { RADII, REGION_GRADIENTS, SPACING } from "@/shared/constants/theme";
 import { collapseWhitespace, formatLongDuration, formatShortDuration } from "@/shared/utils/text-format";
 
-/** `date` and `time` are props, so that a memoized row follows a change of time zone. */
+/** `date` and `time` are props, so that a memoized row follows a change of locale or hour cycle. */
 type Props = { placement: Placement; date: string; time: string; wearMs: number };
 
 export const HistoryRow = memo(function HistoryRow({ placement, date, time, wearMs }: Props): ReactNode {

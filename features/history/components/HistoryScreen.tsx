@@ -18,10 +18,10 @@ import { HistoryList } from "./HistoryList";
 import { SearchField } from "./SearchField";
 
 export function HistoryScreen(): ReactNode {
-  const { siteId } = useLocalSearchParams<{ siteId?: string }>();
+  const { siteId, linkId } = useLocalSearchParams<{ siteId?: string; linkId?: string }>();
   return (
     <TrackScreen title="History">
-      {(track) => <FilteredHistory key={siteId} trackId={track.id} site={findSite(siteId)} />}
+      {(track) => <FilteredHistory key={linkId} trackId={track.id} site={findSite(siteId)} />}
     </TrackScreen>
   );
 }

@@ -14,18 +14,18 @@ type PlacementDraft = {
 
 export function usePlacementDraft(placement: Placement): PlacementDraft {
   const [changes, setChanges] = useState<Partial<PlacementInput>>({});
-  const edited = { ...placement, ...changes };
-  const { trackId, placedAt, createdAt, id } = edited;
-  const nextQuery = useDatabaseQuery(
+  const editedPlacement = { ...placement, ...changes };
+  const { trackId, placedAt, createdAt, id } = editedPlacement;
+  const nextPlacedAtQuery = useDatabaseQuery(
     useCallback(
       (reader: SqlReader) => getNextPlacedAt(reader, { trackId, placedAt, createdAt, id }),
       [trackId, placedAt, createdAt, id],
     ),
   );
-  const nextPlacedAt = nextQuery.status === "success" ? nextQuery.data : placement.removedAt;
+  const nextPlacedAt = nextPlacedAtQuery.status === "success" ? nextPlacedAtQuery.data : placement.removedAt;
 
   return {
-    draft: { ...edited, removedAt: edited.manualRemovedAt ?? nextPlacedAt },
+    draft: { ...editedPlacement, removedAt: editedPlacement.manualRemovedAt ?? nextPlacedAt },
     changes,
     applyChange: (change) => setChanges((previous) => ({ ...previous, ...change })),
   };

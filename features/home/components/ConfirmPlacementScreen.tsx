@@ -4,7 +4,6 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 
 import { openLoopingApp } from "@/features/handoff/api/open-looping-app";
 import { HandoffPrompt } from "@/features/handoff/components/HandoffPrompt";
-import { createPlacement } from "@/features/placements/api/create-placement";
 import { deletePlacement } from "@/features/placements/api/delete-placement";
 import type { StoredPlacement } from "@/features/placements/placements.types";
 import { findSite } from "@/features/sites/catalogue";
@@ -58,12 +57,7 @@ function ConfirmSheet({ track, site }: { track: Track; site: Site }): ReactNode 
   function undoPlacement(placement: StoredPlacement): Promise<void> {
     return saveChange(async (database) => {
       await deletePlacement(database, placement.id);
-      const redoPlacement = (): Promise<void> => saveChange(() => createPlacement(database, placement));
-      showToast({
-        kind: "info",
-        message: "Placement undone",
-        action: { label: "Redo", onPress: redoPlacement },
-      });
+      showToast({ kind: "info", message: "Placement undone" });
     });
   }
 

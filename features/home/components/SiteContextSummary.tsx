@@ -7,6 +7,7 @@ import type { Site } from "@/features/sites/sites.types";
 import { getOtherTrackId, TRACK_NOUNS } from "@/features/tracks/tracks.utils";
 import { Badge } from "@/shared/components/Badge";
 import { InlineMessage } from "@/shared/components/InlineMessage";
+import { SheetDragArea } from "@/shared/components/SheetDragArea";
 import type { Instant } from "@/shared/utils/instant";
 
 import { BAND_LABELS, formatLastUse } from "../home.utils";
@@ -20,11 +21,13 @@ export function SiteContextSummary({ site, snapshot, now }: Props): ReactNode {
   const status = getSiteStatus(snapshot, site, now);
   return (
     <>
-      <SiteSummary
-        site={site}
-        overline={`New ${TRACK_NOUNS[trackId]} site`}
-        badge={<LastUseBadge status={status} />}
-      />
+      <SheetDragArea>
+        <SiteSummary
+          site={site}
+          overline={`New ${TRACK_NOUNS[trackId]} site`}
+          badge={<LastUseBadge status={status} />}
+        />
+      </SheetDragArea>
       {status.isOccupiedByOtherTrack && (
         <InlineMessage
           icon="information-circle"

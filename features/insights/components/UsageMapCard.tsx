@@ -6,6 +6,7 @@ import { BodyMapPair } from "@/features/sites/components/BodyMapPair";
 import type { Site, ZoneAppearance } from "@/features/sites/sites.types";
 import { TitledCard } from "@/shared/components/TitledCard";
 import { useTheme } from "@/shared/hooks/use-theme";
+import { createHistoryLink } from "@/shared/utils/history-link";
 import { formatCount } from "@/shared/utils/text-format";
 
 import { formatSideCounts, getSiteUsage } from "../insights-display";
@@ -40,7 +41,7 @@ export function UsageMapCard({ insights }: Props): ReactNode {
         figure={figure}
         maxHeight={MAX_MAP_HEIGHT}
         getZoneAppearance={getZoneAppearance}
-        onPressSite={({ id }) => router.navigate({ pathname: "/history", params: { siteId: id } })}
+        onPressSite={({ id }) => router.navigate(createHistoryLink(id))}
       />
     </TitledCard>
   );

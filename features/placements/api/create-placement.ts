@@ -8,7 +8,7 @@ import { assertValidPlacement } from "../placements.validation";
 
 import { upsertPlacementRecords } from "./upsert-placement-records";
 
-export type NewPlacement = Pick<StoredPlacement, "trackId" | "siteId" | "placedAt" | "note">;
+type NewPlacement = Pick<StoredPlacement, "trackId" | "siteId" | "placedAt" | "note">;
 
 export function createPlacement(database: Database, input: NewPlacement): Promise<StoredPlacement> {
   return database.runTransaction("edit", async (transaction) => {

@@ -4,7 +4,7 @@ import type { SqlReader } from "@/shared/database/database.types";
 import { ORDER_NEWEST_FIRST } from "../placements.sql";
 import type { Placement } from "../placements.types";
 
-export type SiteNote = Pick<Placement, "note" | "placedAt">;
+type SiteNote = Pick<Placement, "note" | "placedAt">;
 
 /** The newest non-empty note of the site on this track. */
 export async function getLastSiteNote(

@@ -16,5 +16,6 @@ export async function eraseAllData(
   await eraseJournal(database);
   // Skips the usual delay, because the user may be about to delete the app.
   void syncController.requestSync();
-  await database.purgeDeletedContent();
+  // The commit has already overwritten the text. VACUUM is a second safeguard, and needs free disk space.
+  await database.purgeDeletedContent().catch(() => undefined);
 }

@@ -27,7 +27,7 @@ export function SliderRow({ label, range, value, formatValue, onChange, children
 
   function handleSliderChange(sliderValue: number): void {
     if (draggedValue !== null) setDraggedValue(sliderValue);
-    // A hardware keyboard changes the value without sliding events.
+    // On Android, a hardware keyboard changes the value without sliding events.
     else if (sliderValue !== value) onChange(sliderValue);
   }
 

@@ -12,13 +12,13 @@ import { resetCheckpoint } from "./reset-checkpoint";
 import { saveSyncResult } from "./save-sync-result";
 
 async function exchangeRecords(database: Database, store: SyncStore): Promise<SyncFailure | null> {
+  const checkpoint = await getCheckpoint(database);
+  if (checkpoint?.zoneState === "deleted") return createSyncFailure("zoneDeleted");
+
   const status = await store.getStatus();
   if (status.state !== "on") return status;
-
-  const checkpoint = await getCheckpoint(database);
   if (checkpoint) {
     if (checkpoint.accountId !== status.accountId) return createSyncFailure("accountChanged");
-    if (checkpoint.zoneState === "deleted") return createSyncFailure("zoneDeleted");
     if (checkpoint.formatVersion !== RECORD_FORMAT_VERSION) await resetCheckpoint(database, checkpoint);
   }
 
