@@ -8,6 +8,7 @@ import { runAtomically } from "./run-atomically";
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16384; -- Up to 16 MiB, which holds 16,000 placements with their indexes.
   PRAGMA secure_delete = ON;
   PRAGMA wal_autocheckpoint = 1;
   PRAGMA journal_size_limit = 0;`;

@@ -35,7 +35,7 @@ const SCHEMA_VERSION_1 = `
   ) STRICT;
   CREATE INDEX placementsByTime ON placements (trackId, placedAt, createdAt, id);
   CREATE INDEX placementsBySite ON placements (trackId, siteId, placedAt, createdAt, id);
-  CREATE INDEX pendingPlacements ON placements (id) WHERE pending = 1;
+  CREATE INDEX pendingPlacements ON placements (pending) WHERE pending = 1;
 
   -- Non-deleted placements, with removedAt derived from the next placement of the track.
   CREATE VIEW placementHistory AS

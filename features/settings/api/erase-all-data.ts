@@ -14,8 +14,8 @@ export async function eraseAllData(
   await raceWithTimeout(syncController.requestSync(), SYNC_TIMEOUT_MS, undefined);
   await fileExchange.deleteCachedFiles();
   await eraseJournal(database);
-  // Skips the usual delay, because the user may be about to delete the app.
-  void syncController.requestSync();
   // The commit has already overwritten the text. VACUUM is a second safeguard, and needs free disk space.
   await database.purgeDeletedContent().catch(() => undefined);
+  // Skips the usual delay, because the user may be about to delete the app.
+  void syncController.requestSync();
 }

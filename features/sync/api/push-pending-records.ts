@@ -51,11 +51,10 @@ export async function pushPendingRecords(
   }
 
   await pushWithOneRetry(await database.runRead(getPendingSettings));
-  let afterId: string | undefined = "";
-  while (afterId !== undefined) {
-    const placements: SyncRecord[] = await getPendingPlacements(database, afterId);
-    await pushWithOneRetry(placements);
-    afterId = placements.at(-1)?.id;
+  let batch = await getPendingPlacements(database, 0);
+  while (batch) {
+    await pushWithOneRetry(batch.records);
+    batch = await getPendingPlacements(database, batch.lastRowId);
   }
 
   const [refusalCause] = refusalCauses;
