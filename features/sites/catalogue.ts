@@ -50,6 +50,10 @@ export function getSite(siteId: string): Site {
   return site;
 }
 
+export function getSitesInView(view: BodyView): Site[] {
+  return SITES.filter((site) => site.view === view);
+}
+
 export function getRegion(regionId: RegionId): Region {
   const region = REGIONS.find(({ id }) => id === regionId);
   if (!region) throw new Error(`regionId must be in the region catalogue, received "${regionId}"`);

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { GRADIENTS, RADII, SIZES, SPACING } from "@/shared/constants/theme";
 import { useTheme } from "@/shared/hooks/use-theme";
@@ -17,7 +17,6 @@ type Props = {
   icon?: IconName;
   disabled?: boolean;
   isBusy?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 const VARIANTS = {

@@ -6,33 +6,23 @@ import { useTheme } from "@/shared/hooks/use-theme";
 
 import { AppText } from "./AppText";
 import type { ChoiceProps } from "./choice.types";
-import { OpacityPressable } from "./OpacityPressable";
+import { RadioOptions } from "./RadioOptions";
 
-export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function ChoiceChips<Value>({ label, ...radioProps }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <OpacityPressable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+      <RadioOptions {...radioProps} optionStyle={styles.target}>
+        {(optionLabel, isSelected) => (
+          <View
+            style={[styles.chip, { backgroundColor: isSelected ? colors.accentFill : colors.accentTint }]}
           >
-            <View
-              style={[styles.chip, { backgroundColor: isSelected ? colors.accentFill : colors.accentTint }]}
-            >
-              <AppText variant="captionStrong" color={isSelected ? "onFill" : "accent"}>
-                {option.label}
-              </AppText>
-            </View>
-          </OpacityPressable>
-        );
-      })}
+            <AppText variant="captionStrong" color={isSelected ? "onFill" : "accent"}>
+              {optionLabel}
+            </AppText>
+          </View>
+        )}
+      </RadioOptions>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useTheme } from "@/shared/hooks/use-theme";
 import { AppText, COMPACT_FONT_SCALE } from "./AppText";
 import type { ChoiceProps } from "./choice.types";
 import { DiagonalGradient } from "./DiagonalGradient";
-import { OpacityPressable } from "./OpacityPressable";
+import { RadioOptions } from "./RadioOptions";
 
 type Props<Value> = ChoiceProps<Value> & { variant?: "gradient" | "tint"; isFullWidth?: boolean };
 
@@ -18,11 +18,9 @@ const VARIANTS = {
 
 export function SegmentedSwitch<Value>({
   label,
-  options,
-  value,
-  onChange,
   variant = "tint",
   isFullWidth = false,
+  ...radioProps
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   const { thumbColor, selectedColor, color, text } = VARIANTS[variant];
@@ -34,37 +32,27 @@ export function SegmentedSwitch<Value>({
       ) : (
         <View style={[styles.track, styles.tintTrack, { backgroundColor: colors.accentTint }]} />
       )}
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <OpacityPressable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isFullWidth && styles.fullWidthSegment]}
+      <RadioOptions {...radioProps} optionStyle={[styles.segment, isFullWidth && styles.fullWidthSegment]}>
+        {(optionLabel, isSelected) => (
+          <View
+            style={[
+              styles.thumb,
+              isGradient && styles.gradientThumb,
+              isSelected && { backgroundColor: colors[thumbColor] },
+            ]}
           >
-            <View
-              style={[
-                styles.thumb,
-                isGradient && styles.gradientThumb,
-                isSelected && { backgroundColor: colors[thumbColor] },
-              ]}
+            <AppText
+              variant={text}
+              color={isSelected ? selectedColor : color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
-              <AppText
-                variant={text}
-                color={isSelected ? selectedColor : color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </OpacityPressable>
-        );
-      })}
+              {optionLabel}
+            </AppText>
+          </View>
+        )}
+      </RadioOptions>
     </View>
   );
 }

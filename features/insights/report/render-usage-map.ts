@@ -1,5 +1,5 @@
 import { getSiteShape } from "@/features/sites/body-figures";
-import { SIDE_LABELS, SITES, VIEW_LABELS } from "@/features/sites/catalogue";
+import { getSitesInView, SIDE_LABELS, VIEW_LABELS } from "@/features/sites/catalogue";
 import type { BodyFigure, BodyView } from "@/features/sites/sites.types";
 import { LIGHT_COLORS } from "@/shared/constants/theme";
 
@@ -16,7 +16,7 @@ function renderZone(insights: Insights, figure: BodyFigure, siteId: string): str
 }
 
 export function renderUsageMap(insights: Insights, figure: BodyFigure, view: BodyView): string {
-  const zones = SITES.filter((site) => site.view === view).map(({ id }) => renderZone(insights, figure, id));
+  const zones = getSitesInView(view).map(({ id }) => renderZone(insights, figure, id));
   return `
     <div class="map">
       <svg viewBox="0 0 ${figure.width} ${figure.height}" text-anchor="middle" font-weight="700">

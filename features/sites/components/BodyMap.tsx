@@ -6,7 +6,7 @@ import type { ColorName } from "@/shared/constants/theme";
 import { useTheme } from "@/shared/hooks/use-theme";
 
 import { getSiteShape, LEG_FADE_HEIGHT } from "../body-figures";
-import { SITES } from "../catalogue";
+import { getSitesInView } from "../catalogue";
 import type { BodyFigure, BodyView, Site, ZoneAppearance } from "../sites.types";
 
 import { ZoneButton } from "./ZoneButton";
@@ -36,7 +36,7 @@ export function BodyMap({
   const aspectRatio = figure.width / figure.height;
   // In view box units. It is at least 1 pt wide on a small map.
   const outlineWidth = Math.max(1.5, figure.height / maxHeight);
-  const zones = SITES.filter((site) => site.view === view).map((site) => ({
+  const zones = getSitesInView(view).map((site) => ({
     site,
     shape: getSiteShape(figure, site.id),
     appearance: getZoneAppearance(site),
