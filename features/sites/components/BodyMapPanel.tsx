@@ -17,7 +17,7 @@ type Props = Omit<BodyMapProps, "maxHeight"> & {
   accessory?: ReactNode;
 };
 
-/** At this height, every zone is at least 38 pt wide and high. */
+/** At this height and a width of 358 pt, every zone is at least 38 pt wide and high. */
 const MIN_MAP_HEIGHT = 404;
 const SWIPE_DISTANCE = 24;
 
